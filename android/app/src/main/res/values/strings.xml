@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">Studio3D</string>
+    <string name="app_name">3D Studio</string>
 </resources>
