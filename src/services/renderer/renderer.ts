@@ -2,7 +2,7 @@ import type { EvaluatedScene } from '@/document/scene';
 import type { Size } from '@/types/geometry';
 import type { FloatPixels, Pixels } from '@/types/image';
 
-export type RenderMode = 'path' | 'clay' | 'normals' | 'depth';
+export type RenderMode = 'path';
 export type RenderState = 'idle' | 'running' | 'stopped' | 'complete' | 'failed';
 export type Traversal = 'software' | 'hardware';
 
