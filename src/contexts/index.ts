@@ -1,0 +1,1 @@
+export { type NoticeKind, type Notify, useNotify } from './NotifyContext';

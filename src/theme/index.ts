@@ -1,0 +1,3 @@
+export type { Palette } from './palettes';
+export * from './tokens';
+export { usePalette } from './usePalette';
