@@ -1,0 +1,75 @@
+import { AssetPath, type Prim } from './layer';
+import { numberText, tupleText, type Printer } from './printer';
+import { quote } from './strings';
+
+// What USD's schemas cannot hold exactly goes in one attribute namespace, a field to a line:
+// { clone: { count: 3 } } is `custom double studio:clone:count = 3`. A list that has no USD array
+// type counts its entries, as in `studio:modifiers:item0:type`.
+
+/** Raise it when an older app would misread a file or lose part of it. */
+export const FORMAT_VERSION = 1;
+export const VERSION_KEY = 'studioFormatVersion';
+export const NAMESPACE = 'studio';
+
+const ITEM = /^item(\d+)$/;
+const MAX_FIELD_DEPTH = 8;
+
+const isNumbers = (value: unknown): value is number[] =>
+  Array.isArray(value) && value.every(entry => typeof entry === 'number');
+const isTuple = (value: unknown): value is number[] =>
+  isNumbers(value) && value.length >= 2 && value.length <= 4;
+
+/** Null for a value that takes more than one attribute. */
+function typeAndText(value: unknown): [type: string, text: string] | null {
+  if (value === null) return ['string', 'None'];
+  if (typeof value === 'string') return ['string', quote(value)];
+  if (typeof value === 'number') return ['double', numberText(value)];
+  if (typeof value === 'boolean') return ['bool', String(value)];
+  if (value instanceof AssetPath) return ['asset', `@${value.path}@`];
+  if (!Array.isArray(value)) return null;
+  const list: unknown[] = value;
+  if (isTuple(value)) return [`double${list.length}`, tupleText(value)];
+  if (isNumbers(value)) return ['double[]', `[${list.map(n => numberText(Number(n))).join(', ')}]`];
+  if (list.every(isTuple) && list.every(tuple => tuple.length === list[0].length)) {
+    return [`double${list[0].length}[]`, `[${list.map(tupleText).join(', ')}]`];
+  }
+  return null;
+}
+
+export function printStudioData(printer: Printer, data: object, prefix = NAMESPACE): void {
+  for (const [key, value] of Object.entries(data)) {
+    if (value === undefined) continue;
+    const name = `${prefix}:${Array.isArray(data) ? 'item' : ''}${key}`;
+    const single = typeAndText(value);
+    if (single) printer.lines(`custom ${single[0]} ${name} = ${single[1]}`);
+    else printStudioData(printer, value, name);
+  }
+}
+
+class Branch extends Map<string, unknown> {}
+
+function plainValue(value: unknown): unknown {
+  if (!(value instanceof Branch)) return value;
+  const entries = Array.from(value, ([key, child]) => [key, plainValue(child)] as const);
+  if (entries.length === 0 || !entries.every(([key]) => ITEM.test(key))) {
+    return Object.fromEntries(entries);
+  }
+  const place = (key: string) => Number(ITEM.exec(key)?.[1]);
+  return entries.sort(([a], [b]) => place(a) - place(b)).map(([, child]) => child);
+}
+
+/** A prim's data as nested objects, not yet validated. */
+export function studioDataOf(prim: Prim): object {
+  const root = new Branch();
+  for (const [name, value] of prim.properties) {
+    const keys = name.split(':');
+    if (keys[0] !== NAMESPACE || keys.length > MAX_FIELD_DEPTH) continue;
+    let branch = root;
+    for (let level = 1; level < keys.length - 1; level++) {
+      if (!(branch.get(keys[level]) instanceof Branch)) branch.set(keys[level], new Branch());
+      branch = branch.get(keys[level]) as Branch;
+    }
+    branch.set(keys[keys.length - 1], value);
+  }
+  return plainValue(root) as object;
+}
