@@ -42,22 +42,42 @@ export function convertSelection(
   mode: ElementMode,
 ): ElementSelection {
   if (selection.mode === mode) return selection;
-  const { edgePoints, cornerEdges } = adjacencyOf(mesh);
+  return selectionOfMask(mode, convertMask(mesh, selection, mode, 'whole'));
+}
+
+/** As a conversion, but a larger element needs only one of its parts selected. */
+export function maskOfTouching(
+  mesh: Mesh,
+  selection: ElementSelection,
+  mode: ElementMode,
+): Uint8Array {
+  return convertMask(mesh, selection, mode, 'part');
+}
+
+function convertMask(
+  mesh: Mesh,
+  selection: ElementSelection,
+  mode: ElementMode,
+  needed: 'whole' | 'part',
+): Uint8Array {
   const selected = maskOfSelection(mesh, selection);
+  if (selection.mode === mode) return selected;
+  const { edgePoints, cornerEdges } = adjacencyOf(mesh);
   const converted = new Uint8Array(elementCount(mesh, mode));
   const toLarger = mode === 'polygon' || selection.mode === 'point';
   const [smaller, larger] = toLarger ? [selection.mode, mode] : [mode, selection.mode];
   const polygonParts = smaller === 'point' ? mesh.cornerPoints : cornerEdges;
   const parts = larger === 'edge' ? edgePoints : polygonParts;
   for (let whole = 0, count = elementCount(mesh, larger); whole < count; whole++) {
-    let at = larger === 'edge' ? 2 * whole : mesh.polygonStarts[whole];
-    const end = larger === 'edge' ? at + 2 : mesh.polygonStarts[whole + 1];
+    const start = larger === 'edge' ? 2 * whole : mesh.polygonStarts[whole];
+    const end = larger === 'edge' ? start + 2 : mesh.polygonStarts[whole + 1];
     if (toLarger) {
-      while (at < end && selected[parts[at]]) at++;
-      if (at === end) converted[whole] = 1;
+      let found = 0;
+      for (let at = start; at < end; at++) found += selected[parts[at]];
+      if (found >= (needed === 'whole' ? end - start : 1)) converted[whole] = 1;
     } else if (selected[whole]) {
-      while (at < end) converted[parts[at++]] = 1;
+      for (let at = start; at < end; at++) converted[parts[at]] = 1;
     }
   }
-  return selectionOfMask(mode, converted);
+  return converted;
 }

@@ -1,4 +1,5 @@
 import { meshFromPolygons, type Mesh } from '@/mesh/mesh';
+import { UV_MARGIN } from './uvMargin';
 
 // Bits 0, 1 and 2 of a point's number say whether it is at +X, +Y and +Z.
 const FACES = [
@@ -10,7 +11,6 @@ const FACES = [
   [1, 0, 2, 3],
 ];
 const UV_COLUMNS = 3;
-const UV_MARGIN = 1 / 64;
 
 /** One metre a side and centred. Its polygons face +X, −X, +Y, −Y, +Z and −Z, in that order. */
 export function cubeMesh(): Mesh {
