@@ -1,0 +1,29 @@
+@font-face {
+  font-family: Inter-Regular;
+  src: url('../assets/fonts/Inter-Regular.ttf');
+}
+
+@font-face {
+  font-family: Inter-Medium;
+  src: url('../assets/fonts/Inter-Medium.ttf');
+}
+
+@font-face {
+  font-family: Inter-SemiBold;
+  src: url('../assets/fonts/Inter-SemiBold.ttf');
+}
+
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+  overflow: hidden;
+  overscroll-behavior: none;
+  background: #1a1a1a;
+  -webkit-tap-highlight-color: transparent;
+}
+
+#root {
+  display: flex;
+}
