@@ -13,7 +13,8 @@ export function arrayBuffer(device: GPUDevice, numbers: Numbers): GPUBuffer {
   const { buffers, used } = cacheOf(device);
   let buffer = buffers.get(numbers);
   if (!buffer) {
-    buffer = bufferFrom(device, numbers, GPUBufferUsage.VERTEX | GPUBufferUsage.INDEX);
+    const { VERTEX, INDEX, UNIFORM, STORAGE } = GPUBufferUsage;
+    buffer = bufferFrom(device, numbers, VERTEX | INDEX | UNIFORM | STORAGE);
     buffers.set(numbers, buffer);
   }
   used.add(numbers);

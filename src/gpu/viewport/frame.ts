@@ -1,6 +1,6 @@
 import type { EvaluatedScene } from '@/document/scene';
 import type { ElementSelection, Mesh } from '@/mesh/mesh';
-import type { Mat4, Rgb } from '@/types/geometry';
+import type { Mat4, Rgb, Rgba, Vec2 } from '@/types/geometry';
 import type { Id } from '@/utils/ids';
 import type { OrbitView } from './orbit';
 
@@ -18,6 +18,16 @@ export interface Backdrop {
   readonly grid: Rgb;
 }
 
+/** A flat mark over the picture, in layout points. A line has round ends, so it can be a dot. */
+export interface Stroke {
+  readonly shape: 'line' | 'box' | 'arrowhead';
+  readonly from: Vec2;
+  readonly to: Vec2;
+  readonly width: number;
+  /** A display colour. */
+  readonly colour: Rgba;
+}
+
 /** Everything in one picture of the viewport. */
 export interface ViewportFrame {
   readonly scene: EvaluatedScene;
@@ -27,4 +37,5 @@ export interface ViewportFrame {
   readonly gridDistance?: number;
   readonly outlinedIds?: ReadonlySet<Id>;
   readonly cage?: Cage | null;
+  readonly strokes?: readonly Stroke[];
 }
