@@ -74,7 +74,7 @@ function* writeNode(writing: NodeWriting, node: SceneNode, path: string): Task<v
 function* writeChildren(writing: NodeWriting, id: Id | null, path: string, depth = 0): Task<void> {
   const children = childrenOf(writing.doc, id);
   if (children.length === 0) return;
-  if (depth > MAX_NESTING) throw new Refusal(`Objects are nested over ${MAX_NESTING} deep.`);
+  if (depth >= MAX_NESTING) throw new Refusal(`Objects are nested over ${MAX_NESTING} deep.`);
   const primName = createPrimNamer(
     id === null ? [MATERIALS, KEYFRAMES, ENVIRONMENT_PRIM] : [MESH_PRIM, LIGHT_PRIM, CAMERA_PRIM],
   );
