@@ -42,8 +42,12 @@ export default defineConfig(({ mode }) => ({
     reportCompressedSize: false,
     // The app is served from this machine, so one large file costs nothing.
     chunkSizeWarningLimit: Infinity,
-    // glTF-Transform names Node's modules for a reader that the app never uses.
-    rolldownOptions: { external: /^node:/ },
+    rolldownOptions: {
+      // glTF-Transform names Node's modules for a reader that the app never uses.
+      external: /^node:/,
+      // "use client" in the libraries means nothing without a server.
+      onLog: (level, log, report) => log.code !== 'MODULE_LEVEL_DIRECTIVE' && report(level, log),
+    },
   },
   server: { host: '127.0.0.1' },
   preview: { host: '127.0.0.1' },

@@ -3,6 +3,7 @@ import { Touch } from './touch';
 
 export * from './app';
 export * from './pixels';
+export * from './sharedFiles';
 export * from './touch';
 export { expect };
 

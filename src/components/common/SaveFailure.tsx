@@ -10,7 +10,7 @@ export function SaveFailure(): ReactElement | null {
   const { busy, run } = useBusyTask();
   if (error === null) return null;
   return (
-    <Banner kind="error" message={error}>
+    <Banner kind="error" message={`Your latest changes are not saved. ${error}`}>
       <ActionButton
         label="Retry"
         variant="secondary"

@@ -43,9 +43,21 @@ export function Slider({
   const follow = ({ x }: { x: number }): void => slideTo((x - THUMB / 2) / travel);
   const release = (): void => onRelease(latest.current);
 
-  const shared = { runOnJS: true, enabled: !disabled, onActivate: follow, onDeactivate: release };
-  const drag = usePanGesture({ ...shared, activeOffsetX: [-4, 4], onUpdate: follow });
-  const tap = useTapGesture({ ...shared, maxDistance: 8 });
+  const drag = usePanGesture({
+    runOnJS: true,
+    enabled: !disabled,
+    activeOffsetX: [-4, 4],
+    onActivate: follow,
+    onUpdate: follow,
+    onDeactivate: release,
+  });
+  const tap = useTapGesture({
+    runOnJS: true,
+    enabled: !disabled,
+    maxDistance: 8,
+    onActivate: follow,
+    onDeactivate: release,
+  });
   const gesture = useCompetingGestures(drag, tap);
 
   const offset = clamp(fraction, 0, 1) * travel;
