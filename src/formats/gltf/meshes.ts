@@ -17,7 +17,13 @@ export interface ImportedMesh {
 type Part = Triangles & { readonly slot: number };
 
 /** Writes the vector at unit length, or returns false if it has no direction. */
-function setNormal(normals: Float32Array, corner: number, x: number, y: number, z: number): boolean {
+function setNormal(
+  normals: Float32Array,
+  corner: number,
+  x: number,
+  y: number,
+  z: number,
+): boolean {
   const length = Math.sqrt(x * x + y * y + z * z);
   if (!(length > 0 && length < Infinity)) return false;
   normals[corner * 3] = x / length;
