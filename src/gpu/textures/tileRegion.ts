@@ -7,5 +7,8 @@ export function tileRegion({ width, height }: Size, tile: number): { origin: Vec
   const columns = tilesAcross(width);
   const x = (tile % columns) * TILE_SIZE;
   const y = Math.floor(tile / columns) * TILE_SIZE;
-  return { origin: [x, y], size: [Math.min(TILE_SIZE, width - x), Math.min(TILE_SIZE, height - y)] };
+  return {
+    origin: [x, y],
+    size: [Math.min(TILE_SIZE, width - x), Math.min(TILE_SIZE, height - y)],
+  };
 }
