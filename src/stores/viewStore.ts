@@ -67,7 +67,9 @@ export function requestRedraw(): void {
 
 export function onRedrawRequest(listener: () => void): () => void {
   redrawListeners.add(listener);
-  return () => void redrawListeners.delete(listener);
+  return () => {
+    redrawListeners.delete(listener);
+  };
 }
 
 function frameOpenProject(): void {

@@ -37,7 +37,8 @@ const ORTHOGRAPHIC_REACH = 50;
 
 export const HOME_ORBIT: Orbit = {
   target: [0, 0, 0],
-  rotation: rotationLookingAlong([-0.58, -0.46, -0.82]),
+  // Well to one side of the framing camera, whose marker would otherwise cover the model.
+  rotation: rotationLookingAlong([-0.42, -0.44, -0.91]),
   distance: 4,
   orthographic: false,
 };
