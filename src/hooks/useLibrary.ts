@@ -85,8 +85,8 @@ export function useLibrary(showScene: () => void): Library {
     [run, picker, enter],
   );
 
-  const change = (title: string, id: Id, work: () => Promise<unknown>): void =>
-    void run(
+  const change = (title: string, id: Id, work: () => Promise<unknown>): Promise<void> =>
+    run(
       title,
       async () => {
         if (isOpen(id)) await closeProject();

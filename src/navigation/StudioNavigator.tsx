@@ -7,6 +7,10 @@ import { type ReactElement, useMemo } from 'react';
 import { EnvironmentScreen } from '@/screens/EnvironmentScreen';
 import { LibraryScreen } from '@/screens/LibraryScreen';
 import { MaterialScreen } from '@/screens/MaterialScreen';
+import { ModelerScreen } from '@/screens/ModelerScreen';
+import { PaintScreen } from '@/screens/PaintScreen';
+import { RenderScreen } from '@/screens/RenderScreen';
+import { SceneScreen } from '@/screens/SceneScreen';
 import { fonts, type Palette, typography, usePalette } from '@/theme';
 import type { Routes } from './routes';
 
@@ -42,8 +46,12 @@ export function StudioNavigator(): ReactElement {
     <NavigationContainer theme={theme}>
       <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         <Stack.Screen name="Library" component={LibraryScreen} />
+        <Stack.Screen name="Scene" component={SceneScreen} />
+        <Stack.Screen name="Modeler" component={ModelerScreen} />
         <Stack.Screen name="Material" component={MaterialScreen} />
+        <Stack.Screen name="Paint" component={PaintScreen} />
         <Stack.Screen name="Environment" component={EnvironmentScreen} />
+        <Stack.Screen name="Render" component={RenderScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -21,13 +21,13 @@ export function LibraryScreen({ navigation }: ScreenProps<'Library'>): ReactElem
   const { importFile, busy, report } = library;
 
   useLayoutEffect(() => {
-    const actions = (
+    const headerRight = (): ReactElement => (
       <View style={styles.actions}>
         <Pill icon={Import} label="Import file" disabled={busy !== null} onPress={importFile} />
         <IconAction icon={SunMoon} label="Appearance" onPress={() => setChoosingTheme(true)} />
       </View>
     );
-    navigation.setOptions({ headerRight: () => actions });
+    navigation.setOptions({ headerRight });
   }, [navigation, importFile, busy]);
 
   return (
