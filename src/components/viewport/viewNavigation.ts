@@ -13,6 +13,7 @@ import {
   zoomOrbit,
 } from '@/gpu/viewport/orbit';
 import { editor, useEditor } from '@/stores/editorStore';
+import { useRender } from '@/stores/renderStore';
 import { lookThroughCamera, setOrbit, useView } from '@/stores/viewStore';
 import type { Bounds, Size, Vec2 } from '@/types/geometry';
 import { centreOfBounds } from '@/utils/bounds';
@@ -21,13 +22,14 @@ import { metresPerPoint } from './projection';
 import type { ViewportView } from './viewportTool';
 
 const RADIANS_PER_POINT = 0.008;
-const SHOT_ASPECT = 4 / 3;
 const SHOT_SHARE = 0.92;
 
-/** Where the camera's picture lies within the viewport. */
+/** The camera's picture within the viewport, in the shape that it will be rendered. */
 export function shotSize({ width, height }: Size): Size {
-  const shotHeight = SHOT_SHARE * Math.min(height, width / SHOT_ASPECT);
-  return { width: shotHeight * SHOT_ASPECT, height: shotHeight };
+  const { size } = useRender.getState().settings;
+  const aspect = size.width / size.height;
+  const shotHeight = SHOT_SHARE * Math.min(height, width / aspect);
+  return { width: shotHeight * aspect, height: shotHeight };
 }
 
 export function shownScene(): EvaluatedScene {
