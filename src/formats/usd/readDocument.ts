@@ -99,7 +99,8 @@ export function* readDocument(root: Prim, imageOf: ImageOf): Task<StudioDocument
       const node = readNode(prim, nodeIds.get(parent) ?? null, meshOf);
       nodeIds.set(prim, node.id);
       add(nodes, node, prim);
-    } else if (prim.type === 'Material') {
+    } else if (prim.type === 'Material' && parent.type === 'Scope') {
+      // The plain material, which is in no document, stands outside the scope.
       add(materials, readMaterial(prim, imageOf), prim);
     } else if (prim.type === 'Scope' && parent.type === 'Scope') {
       add(keyframes, validated(keyframeSchema, studioDataOf(prim), prim.path), prim);

@@ -14,6 +14,7 @@ export interface MeshWriting {
   readonly printer: Printer;
   readonly texts: ArrayTexts;
   readonly materialPaths: ReadonlyMap<Id, string>;
+  readonly plainMaterialPath: string;
   /** Where each mesh was first written. Later nodes refer to it there. */
   readonly meshPaths: Map<Mesh, string>;
 }
@@ -29,11 +30,11 @@ function* writeMorphs({ printer, texts }: MeshWriting, mesh: Mesh): Task<void> {
 }
 
 function* writeBindings(writing: MeshWriting, node: MeshNode, isFirst: boolean): Task<void> {
-  const { printer, texts, materialPaths } = writing;
-  // An explicit None stops a shared mesh from inheriting its first node's material.
+  const { printer, texts, materialPaths, plainMaterialPath } = writing;
+  // A slot with no material is bound too, or a shared mesh would inherit its first node's.
   const bind = (slot: number) => {
-    const path = materialPaths.get(node.materialIds[slot] ?? '');
-    printer.lines(`rel material:binding = ${path ? `<${path}>` : 'None'}`);
+    const path = materialPaths.get(node.materialIds[slot] ?? '') ?? plainMaterialPath;
+    printer.lines(`rel material:binding = <${path}>`);
   };
   const slots = node.mesh.polygonSlots;
   if (usedSlots(slots).every(slot => slot === 0)) {

@@ -1,3 +1,4 @@
+import { PLAIN_MATERIAL } from '@/document/create';
 import { MAX_NESTING } from '@/document/limits';
 import type { Project, SceneNode, StudioDocument } from '@/document/model';
 import { childrenOf } from '@/document/tree';
@@ -24,6 +25,7 @@ import {
 
 const ROOT = 'Project';
 const MATERIALS = 'Materials';
+const PLAIN = 'PlainMaterial';
 const KEYFRAMES = 'Keyframes';
 
 interface NodeWriting extends MeshWriting {
@@ -76,7 +78,9 @@ function* writeChildren(writing: NodeWriting, id: Id | null, path: string, depth
   if (children.length === 0) return;
   if (depth >= MAX_NESTING) throw new Refusal(`Objects are nested over ${MAX_NESTING} deep.`);
   const primName = createPrimNamer(
-    id === null ? [MATERIALS, KEYFRAMES, ENVIRONMENT_PRIM] : [MESH_PRIM, LIGHT_PRIM, CAMERA_PRIM],
+    id === null
+      ? [MATERIALS, PLAIN, KEYFRAMES, ENVIRONMENT_PRIM]
+      : [MESH_PRIM, LIGHT_PRIM, CAMERA_PRIM],
   );
   for (const node of children) {
     const name = primName(node.name);
@@ -129,7 +133,17 @@ export function* writeUsda(
   printStudioData(printer, doc.project);
   writeEnvironment(printer, doc.environment, assetOf(doc.environment.image));
   const materialPaths = yield* writeMaterials(printer, doc, assetOf);
-  const writing = { printer, texts, doc, materialPaths, meshPaths: new Map(), nodesWritten: 0 };
+  const plainMaterialPath = `/${ROOT}/${PLAIN}`;
+  writeMaterial(printer, PLAIN_MATERIAL, plainMaterialPath, assetOf);
+  const writing = {
+    printer,
+    texts,
+    doc,
+    materialPaths,
+    plainMaterialPath,
+    meshPaths: new Map(),
+    nodesWritten: 0,
+  };
   yield* writeChildren(writing, null, `/${ROOT}`);
   if (writing.nodesWritten !== doc.nodes.size) {
     throw new Refusal('An object has lost its parent. Undo the last change.');

@@ -28,6 +28,12 @@ export function* encodeBase64Pieces(chunks: Iterable<Bytes>): Generator<string, 
 }
 
 function copyCodes(binary: string, bytes: Bytes, start: number): void {
+  // ASCII, which a .usda nearly all is, can be copied natively: it is its own UTF-8.
+  const utf8 = new TextEncoder().encode(binary);
+  if (utf8.length === binary.length) {
+    bytes.set(utf8, start);
+    return;
+  }
   for (let at = 0, end = binary.length; at < end; at++) bytes[start + at] = binary.charCodeAt(at);
 }
 
