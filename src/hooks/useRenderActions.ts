@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { Keyboard } from 'react-native';
+import { AppState, Keyboard } from 'react-native';
 import { type NoticeKind, useNotify } from '@/contexts';
 import { evaluate } from '@/document/evaluate';
 import { editor, useEditor } from '@/stores/editorStore';
@@ -38,7 +38,16 @@ function start(): void {
 export function useRenderActions(): RenderActions {
   const notify = useNotify();
   const [saving, setSaving] = useState(false);
-  useEffect(() => rendering.discard, []);
+  useEffect(() => {
+    // iOS refuses GPU work in the background, so the pause begins while the app is only inactive.
+    const appState = AppState.addEventListener('change', state =>
+      rendering.setPaused(state !== 'active'),
+    );
+    return () => {
+      appState.remove();
+      rendering.discard();
+    };
+  }, []);
 
   const save = async (): Promise<void> => {
     setSaving(true);

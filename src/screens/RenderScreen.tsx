@@ -2,7 +2,7 @@ import Download from 'lucide-react-native/icons/download';
 import Play from 'lucide-react-native/icons/play';
 import Square from 'lucide-react-native/icons/square';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '@/components/common/ActionButton';
 import { EditorLayout } from '@/components/common/EditorLayout';
 import { FoldingPanel } from '@/components/common/FoldingPanel';
@@ -11,6 +11,7 @@ import { RenderPreview } from '@/components/render/RenderPreview';
 import { RenderStatus } from '@/components/render/RenderStatus';
 import { useRenderActions } from '@/hooks/useRenderActions';
 import { rendering, useRender } from '@/stores/renderStore';
+import { space } from '@/theme';
 
 export function RenderScreen(): ReactElement {
   const { saving, start, save } = useRenderActions();
@@ -18,7 +19,7 @@ export function RenderScreen(): ReactElement {
   const finished = useRender(render => render.image !== null);
 
   const actions = (
-    <>
+    <View style={styles.actions}>
       <ActionButton
         label={running ? 'Stop' : 'Start render'}
         icon={running ? Square : Play}
@@ -35,7 +36,7 @@ export function RenderScreen(): ReactElement {
         style={styles.action}
         onPress={save}
       />
-    </>
+    </View>
   );
   const panel = (
     <FoldingPanel title="Settings" footer={actions}>
@@ -51,5 +52,6 @@ export function RenderScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', gap: space.sm },
   action: { flexGrow: 1 },
 });

@@ -1,4 +1,3 @@
-import { AppState, type AppStateStatus } from 'react-native';
 import { create } from 'zustand';
 import type { EvaluatedScene } from '@/document/scene';
 import { services } from '@/services/hostServices';
@@ -58,7 +57,6 @@ export const useRender = create<JobStatus & { readonly settings: RenderSettings 
 
 /** The job under way. Whatever an earlier one still reports is ignored. */
 interface Run {
-  readonly appState: { remove(): void };
   /** Set if it ended in the background, where its pixels cannot be read yet. */
   ending: 'complete' | 'stopped' | null;
 }
@@ -66,8 +64,9 @@ interface Run {
 let current: Run | null = null;
 
 function endRun(status: Partial<JobStatus>): void {
-  current?.appState.remove();
   current = null;
+  // The renderer's pause outlasts a job, and would hold up the next one.
+  if (useRender.getState().paused) services().renderer.resume();
   useRender.setState({ ...status, paused: false });
 }
 
@@ -107,17 +106,6 @@ function follow(run: Run, event: RenderEvent): void {
   }
 }
 
-// iOS refuses GPU work in the background, so the pause begins while the app is only inactive.
-function followAppState(appState: AppStateStatus): void {
-  const paused = appState === 'inactive' || appState === 'background';
-  if (!current || paused === useRender.getState().paused) return;
-  useRender.setState({ paused });
-  const run = current;
-  if (paused) return services().renderer.pause();
-  services().renderer.resume();
-  if (run.ending) void finish(run, run.ending);
-}
-
 export const rendering = {
   configure(changes: Partial<RenderSettings>): void {
     useRender.setState(({ settings }) => ({ settings: { ...settings, ...changes } }));
@@ -127,10 +115,7 @@ export const rendering = {
     const { settings } = useRender.getState();
     const { size, samplesTarget, transparent } = settings;
     endRun({ ...IDLE, state: 'running', job: settings });
-    const run: Run = {
-      appState: AppState.addEventListener('change', followAppState),
-      ending: null,
-    };
+    const run: Run = { ending: null };
     current = run;
     services().renderer.start({ ...size, scene, mode: 'path', samplesTarget, transparent }, event =>
       follow(run, event),
@@ -139,6 +124,16 @@ export const rendering = {
 
   stop(): void {
     if (current) services().renderer.stop();
+  },
+
+  /** For while the app is away. The samples so far are kept. */
+  setPaused(paused: boolean): void {
+    const run = current;
+    if (!run || paused === useRender.getState().paused) return;
+    useRender.setState({ paused });
+    if (paused) return services().renderer.pause();
+    services().renderer.resume();
+    if (run.ending) void finish(run, run.ending);
   },
 
   /** Frees the job and its image. The settings stay for the next render. */

@@ -110,10 +110,15 @@ function checkAccessors({ json }: JSONDocument, fileLength: number): void {
   }
 }
 
-/** Some exporters list a child among a scene's roots too, which would cut it from its parent. */
+/** Some exporters list a root's descendants as roots too, which would cut them from it. */
 function keepOnlyRoots({ nodes = [], scenes = [] }: GLTF.IGLTF): void {
-  const children = new Set(nodes.flatMap(node => node.children ?? []));
-  for (const scene of scenes) scene.nodes = (scene.nodes ?? []).filter(node => !children.has(node));
+  for (const scene of scenes) {
+    const listed = scene.nodes ?? [];
+    const descendants = new Set(listed.flatMap(node => nodes[node].children ?? []));
+    // A set's iteration also visits what is added on the way.
+    descendants.forEach(node => nodes[node].children?.forEach(child => descendants.add(child)));
+    scene.nodes = listed.filter(node => !descendants.has(node));
+  }
 }
 
 export async function openGlb(bytes: Bytes, leftOut: LeftOut): Promise<Root> {
