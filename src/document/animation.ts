@@ -1,5 +1,5 @@
 import type { Quat, Vec3 } from '@/types/geometry';
-import { asQuat, quat } from '@/utils/math';
+import { asQuat, asVec3, clamp, quat, rotationLookingAlong, vec3 } from '@/utils/math';
 import { memoByIdentity } from '@/utils/memo';
 import type { Easing, Keyframe, KeyProperty, KeyValue, SceneNode, StudioDocument } from './model';
 
@@ -12,7 +12,7 @@ const EASE: Record<Easing, (t: number) => number> = {
 };
 
 /** The keys of each owner's property, by frame. */
-const tracksOf = memoByIdentity((keyframes: StudioDocument['keyframes']): Keyframe[][] => {
+export const tracksOf = memoByIdentity((keyframes: StudioDocument['keyframes']): Keyframe[][] => {
   const tracks = new Map<string, Keyframe[]>();
   keyframes.forEach(key => {
     const name = `${key.ownerId} ${key.property}`;
@@ -48,6 +48,22 @@ function valueAt(track: readonly Keyframe[], frame: number): KeyValue {
   return start.map(
     (value, index) => value + ((to.value as number[])[index] - value) * t,
   ) as KeyValue;
+}
+
+const TANGENT_STEP = 1e-5;
+const STILL = 1e-12;
+
+/** Where the object stands still it faces the way it came, or else the way it will go. */
+function headingAt(track: readonly Keyframe[], frame: number): Vec3 | null {
+  const legs = track.slice(1).map((to, index) => ({ from: track[index], to }));
+  const begun = legs.filter(({ from }) => from.frame <= frame);
+  for (const { from, to } of [...begun.reverse(), ...legs.slice(begun.length)]) {
+    const t = EASE[from.easing](clamp((frame - from.frame) / (to.frame - from.frame), 0, 1));
+    const ahead = pointOnPath(from, to, Math.min(1, t + TANGENT_STEP));
+    const heading = vec3.subtract(ahead, pointOnPath(from, to, Math.max(0, t - TANGENT_STEP)));
+    if (vec3.length(heading) > STILL) return asVec3(heading);
+  }
+  return null;
 }
 
 const CAMERA_FIELDS: Record<string, string> = { focal: 'focalLength', focus: 'focusDistance' };
@@ -86,6 +102,12 @@ export function posedAt(doc: StudioDocument, frame: number): StudioDocument {
     if (node) nodes.set(ownerId, withValue(node, property, value));
     if (material)
       materials.set(ownerId, { ...material, [property.slice('material.'.length)]: value });
+  }
+  for (const track of tracksOf(doc.keyframes)) {
+    const node = nodes.get(track[0].ownerId);
+    const heading =
+      node?.faceAlongPath && track[0].property === 'position' && headingAt(track, frame);
+    if (heading) nodes.set(node.id, withValue(node, 'rotation', rotationLookingAlong(heading)));
   }
   const posed = { ...doc, nodes, materials };
   lastPoses.set(doc, { frame, posed });

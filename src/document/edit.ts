@@ -6,7 +6,7 @@ import type { Keyframe, Material, MeshNode, SceneNode, StudioDocument } from './
 import { dropDanglingReferences, withFreshIds } from './references';
 import { childrenOf, withDescendants } from './tree';
 
-function put<Item extends { id: Id }>(
+export function put<Item extends { id: Id }>(
   table: ReadonlyMap<Id, Item>,
   items: Iterable<Item>,
 ): Map<Id, Item> {

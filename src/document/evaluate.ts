@@ -4,6 +4,7 @@ import type { Id } from '@/utils/ids';
 import { composeMatrix, decomposeMatrix, IDENTITY_MATRIX, mat4 } from '@/utils/math';
 import { memoByIdentity } from '@/utils/memo';
 import { posedAt } from './animation';
+import { copiesOf } from './clones';
 import { PLAIN_MATERIAL } from './create';
 import type { MeshNode, SceneNode, StudioDocument } from './model';
 import type { EvaluatedScene, MeshInstance, PlacedCamera, PlacedLight } from './scene';
@@ -30,7 +31,7 @@ const slotCount = memoByIdentity(
 );
 
 function instanceOf(doc: StudioDocument, node: MeshNode, matrix: Mat4): MeshInstance {
-  const mesh = shapeOf(node);
+  const mesh = shapeOf(doc, node);
   const materials = Array.from(
     { length: slotCount(mesh.polygonSlots) },
     (_, slot) => doc.materials.get(node.materialIds[slot] ?? '') ?? PLAIN_MATERIAL,
@@ -58,6 +59,12 @@ const evaluatePosed = memoByIdentity((doc: StudioDocument): EvaluatedScene => {
       if (node.kind === 'mesh' && shown) instances.push(instanceOf(doc, node, matrix));
       if (node.kind === 'light' && shown)
         lights.push({ nodeId: node.id, light: node.light, matrix });
+      if (node.kind === 'clone' && shown) {
+        for (const copy of copiesOf(doc, node)) {
+          const instance = instanceOf(doc, copy.source, mat4.multiply(matrix, copy.matrix));
+          instances.push({ ...instance, nodeId: node.id });
+        }
+      }
       if (node.kind === 'camera') {
         const rigid = composeMatrix({ ...decomposeMatrix(matrix), scale: [1, 1, 1] });
         const placed = { nodeId: node.id, camera: node.camera, matrix: rigid };

@@ -93,6 +93,15 @@ export function imagesOf(doc: StudioDocument): MapImage[] {
   return Array.from(images);
 }
 
+export function withImages(
+  doc: StudioDocument,
+  replace: (image: MapImage) => MapImage,
+): StudioDocument {
+  return rewriteDocument(doc, (value, content) =>
+    content === 'image' ? replace(value as MapImage) : value,
+  );
+}
+
 /** Gives every record a new id. References between the records follow; others stay. */
 export function withFreshIds(
   doc: StudioDocument,

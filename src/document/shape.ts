@@ -1,8 +1,19 @@
 import { withPositions, type Mesh } from '@/mesh/mesh';
+import { mirror } from '@/modeling/modifiers/mirror';
+import { shrinkwrap } from '@/modeling/modifiers/shrinkwrap';
 import { subdivide } from '@/modeling/subdivide';
+import type { Id } from '@/utils/ids';
 import { memoByIdentity } from '@/utils/memo';
 import { runToEnd } from '@/utils/task';
-import type { MeshNode } from './model';
+import { meshNode } from './edit';
+import {
+  AXES,
+  type MeshNode,
+  type Modifier,
+  type ModifierParams,
+  type StudioDocument,
+} from './model';
+import { matrixBetween } from './spaces';
 
 // Kept by the weights' identity, which moving or renaming a node leaves alone.
 const morphed = memoByIdentity((mesh: Mesh) =>
@@ -19,9 +30,42 @@ const morphed = memoByIdentity((mesh: Mesh) =>
 
 const subdivisions = memoByIdentity((mesh: Mesh): Mesh[] => [mesh]);
 
-/** The node's mesh as it is drawn, in its own space. */
-export function shapeOf(node: MeshNode): Mesh {
-  const mesh = morphed(node.mesh)(node.morphWeights);
+const mirrored = memoByIdentity((mesh: Mesh) =>
+  memoByIdentity(({ axis, weldDistance }: ModifierParams['mirror']) =>
+    mirror(mesh, AXES.indexOf(axis), weldDistance),
+  ),
+);
+
+const lastWraps = new WeakMap<Modifier, { inputs: readonly unknown[]; result: Mesh }>();
+
+function wrapped(
+  doc: StudioDocument,
+  chain: readonly Id[],
+  mesh: Mesh,
+  modifier: Modifier & { type: 'shrinkwrap' },
+): Mesh {
+  const target = meshNode(doc, modifier.params.targetId ?? '');
+  // Meshes that wrap onto each other would wait for each other for ever.
+  if (!target || chain.includes(target.id)) return mesh;
+  const matrix = matrixBetween(doc, target.id, chain[0]);
+  if (!matrix) return mesh;
+  const surface = shapeOf(doc, target, chain);
+  const inputs = [mesh, surface, ...matrix];
+  const last = lastWraps.get(modifier);
+  if (last?.inputs.every((input, index) => input === inputs[index])) return last.result;
+  const result = shrinkwrap(mesh, surface, matrix, modifier.params.offset);
+  lastWraps.set(modifier, { inputs, result });
+  return result;
+}
+
+/** The node's mesh as it is drawn, in its own space. `waiting` are the nodes that wrap onto it. */
+export function shapeOf(doc: StudioDocument, node: MeshNode, waiting: readonly Id[] = []): Mesh {
+  let mesh = morphed(node.mesh)(node.morphWeights);
+  for (const modifier of node.modifiers) {
+    if (!modifier.enabled) continue;
+    if (modifier.type === 'mirror') mesh = mirrored(mesh)(modifier.params);
+    if (modifier.type === 'shrinkwrap') mesh = wrapped(doc, [node.id, ...waiting], mesh, modifier);
+  }
   const levels = subdivisions(mesh);
   levels[node.subdivisionLevel] ??= runToEnd(subdivide(mesh, node.subdivisionLevel));
   return levels[node.subdivisionLevel];

@@ -34,3 +34,8 @@ export function lineageOf(doc: StudioDocument, id: Id | null): SceneNode[] {
 export function isLocked(doc: StudioDocument, id: Id): boolean {
   return lineageOf(doc, id).some(node => node.locked);
 }
+
+/** How many levels of nodes lie under a node, or under the root. */
+export function depthOf(doc: StudioDocument, id: Id | null): number {
+  return childrenOf(doc, id).reduce((most, child) => Math.max(most, 1 + depthOf(doc, child.id)), 0);
+}

@@ -1,0 +1,24 @@
+import { appendDocument, type AppendOptions } from '@/document/append/append';
+import type { ReadResult, StudioDocument } from '@/document/model';
+import { services } from '@/services/hostServices';
+import type { Id } from '@/utils/ids';
+import type { TaskControl } from '@/utils/task';
+import { commitOnceSaved, flushSave } from './autosave';
+import { editor } from './editorStore';
+
+/** The open project may be the source, so its pending save comes first. */
+export async function loadAppendSource(id: Id, control?: TaskControl): Promise<ReadResult> {
+  await flushSave();
+  return services().projects.load(id, control);
+}
+
+/** One undo step, made only once the result is on disk. Selects the new group and gives its id. */
+export async function appendToOpenProject(
+  source: StudioDocument,
+  options: AppendOptions,
+  control?: TaskControl,
+): Promise<Id> {
+  const { doc, groupId } = appendDocument(editor.committed(), source, options);
+  await commitOnceSaved(doc, [groupId], control);
+  return groupId;
+}
