@@ -1,5 +1,6 @@
 import { isClosed, volumeOf } from '@/mesh/measure';
 import { polygonCount, withPositions, type ElementSelection, type Mesh } from '@/mesh/mesh';
+import { polygonNormals } from '@/mesh/normals';
 import { cubeMesh } from '@/modeling/primitives/cube';
 import { cylinderMesh, torusMesh } from '@/modeling/primitives/round';
 import { selectAll } from '@/modeling/selection';
@@ -104,4 +105,11 @@ test('ends, crossings and loops close on curved meshes', () => {
   bevel(torus, select('point', 200), 0.01, 4);
   bevel(torus, selectAll(torus, 'edge'), 0.01, 2);
   expect(polygonCount(bevel(cylinderMesh(), select('polygon', 32, 33), 0.1, 3))).toBe(34 + 64 * 3);
+});
+
+test('a face that continues flat into another leaves the polygons round it flat', () => {
+  const tower = applyTool('extrude', cube, select('polygon', 2), { distance: 1 }).mesh;
+  const mesh = bevel(tower, select('polygon', 4), 0.15, 3);
+  const normals = [...polygonNormals(mesh).slice(0, 3 * polygonCount(tower))];
+  expect(normals).toEqual(Array.from(polygonNormals(tower), value => expect.closeTo(value, 5)));
 });

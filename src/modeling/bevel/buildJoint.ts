@@ -20,71 +20,101 @@ export interface BuiltJoint {
   close(): void;
 }
 
+/** The frames from one profile to the next. */
+interface Sector {
+  readonly first: number;
+  readonly last: number;
+  /** Their new points, counter-clockwise. More than one leaves a gap between the profiles. */
+  readonly chain: readonly number[];
+}
+
 export function buildJoint(builder: MeshBuilder, joint: Joint, shape: BevelShape): BuiltJoint {
-  const { point, frames, shifts, profileFrames } = joint;
+  const { point, frames, profileFrames } = joint;
+  const cornerPoints = addShiftedPoints(builder, joint, shape.width);
+  const sectors = profileFrames.map((first, at): Sector => {
+    const last = (profileFrames[at + 1] ?? frames.length) - 1;
+    const chain = cornerPoints.slice(first, last + 1).flatMap(points => [...points].reverse());
+    return { first, last, chain: Array.from(new Set(chain)) };
+  });
+  const gaps = sectors.filter(sector => sector.chain.length > 1);
+  const needsPatch = sectors.length + gaps.length > 2;
+
   const origin = builder.positionOf(point);
-  const shiftPoints = new Map<Vec3, number>();
-  const cornerPoints = shifts.map(ofCorner =>
+  const sides: PatchSide[] = [];
+  const addSide = (from: Rim, to: Rim, edgeDirection: Vec3 | null): readonly number[] => {
+    // With only two sides, both are the same curve.
+    if (!needsPatch && sides.length === 1) return [...sides[0].points].reverse();
+    const [start, end] = [from, to].map(rim => ({
+      position: builder.positionOf(rim.point),
+      normal: frames[rim.frame].normal,
+    }));
+    // Profiles stand back along their edges to leave room for a patch.
+    const middle = subtract(mix(start.position, end.position, 0.5), origin);
+    const apex =
+      needsPatch && edgeDirection ? add(origin, edgeDirection, dot(middle, edgeDirection)) : origin;
+    const arc = arcBetween(start, apex, end, shape.segments);
+    const inner = arc.slice(1, -1).map(({ position }) => builder.addPoint(point, position));
+    const points = [from.point, ...inner, to.point];
+    sides.push({ points, arc, polygon: frames[from.frame].polygon });
+    return points;
+  };
+
+  const tapers: { sector: Sector; curve: number[] }[] = [];
+  const profiles = sectors.map((sector, at) => {
+    const before = sectors[(at + sectors.length - 1) % sectors.length];
+    const profile = addSide(endOf(before), startOf(sector), frames[sector.first].toNext);
+    if (sector.chain.length === 1) return profile;
+    const curve = [...addSide(startOf(sector), endOf(sector), null)].reverse();
+    if (sector.chain.length > 2) {
+      tapers.push({ sector, curve });
+    } else {
+      // One polygon spans the gap, and takes the curve into its outline.
+      let frame = sector.first;
+      while (cornerPoints[frame].length === 1) frame++;
+      cornerPoints[frame] = curve;
+    }
+    return profile;
+  });
+
+  const close = () => {
+    if (needsPatch) fillCorner(builder, point, sides);
+    for (const { sector, curve } of tapers) taper(builder, joint, sector, curve);
+  };
+  return { cornerPoints, profiles, close };
+}
+
+interface Rim {
+  readonly frame: number;
+  readonly point: number;
+}
+
+function startOf({ first, chain }: Sector): Rim {
+  return { frame: first, point: chain[0] };
+}
+
+function endOf({ last, chain }: Sector): Rim {
+  return { frame: last, point: chain[chain.length - 1] };
+}
+
+function addShiftedPoints(builder: MeshBuilder, { point, shifts }: Joint, width: number) {
+  const origin = builder.positionOf(point);
+  const added = new Map<Vec3, number>();
+  return shifts.map(ofCorner =>
     ofCorner.map(shift => {
-      const shifted =
-        shiftPoints.get(shift) ?? builder.addPoint(point, add(origin, shift, shape.width));
-      shiftPoints.set(shift, shifted);
+      const shifted = added.get(shift) ?? builder.addPoint(point, add(origin, shift, width));
+      added.set(shift, shifted);
       return shifted;
     }),
   );
-
-  const needsPatch = profileFrames.length > 2;
-  const sideAt = (frame: number): PatchSide => {
-    const before = (frame + frames.length - 1) % frames.length;
-    const start = cornerPoints[before][0];
-    const end = cornerPoints[frame][cornerPoints[frame].length - 1];
-    const from = { position: builder.positionOf(start), normal: frames[before].normal };
-    const to = { position: builder.positionOf(end), normal: frames[frame].normal };
-    // Profiles stand back along their edges to leave room for a patch.
-    const { toNext } = frames[frame];
-    const setback = dot(subtract(mix(from.position, to.position, 0.5), origin), toNext);
-    const arc = arcBetween(
-      from,
-      needsPatch ? add(origin, toNext, setback) : origin,
-      to,
-      shape.segments,
-    );
-    const inner = arc.slice(1, -1).map(({ position }) => builder.addPoint(point, position));
-    return { points: [start, ...inner, end], arc, polygon: frames[before].polygon };
-  };
-
-  if (needsPatch) {
-    const sides = profileFrames.map(sideAt);
-    const profiles = sides.map(side => side.points);
-    return { cornerPoints, profiles, close: () => fillCorner(builder, point, sides) };
-  }
-  const profile = sideAt(profileFrames[profileFrames.length - 1]).points;
-  if (profileFrames.length === 2) {
-    return { cornerPoints, profiles: [[...profile].reverse(), profile], close() {} };
-  }
-  const gap = Array.from(new Set(cornerPoints.flatMap(points => [...points].reverse()))).slice(
-    1,
-    -1,
-  );
-  if (gap.length === 0) {
-    // Three polygons meet, and the one across the bevel's end takes the profile into its outline.
-    cornerPoints[1] = [...profile];
-    return { cornerPoints, profiles: [profile], close() {} };
-  }
-  return { cornerPoints, profiles: [profile], close: () => taperEnd(builder, joint, profile, gap) };
 }
 
-/** Draws a profile together into the middle one of the points that lie beyond it. */
-function taperEnd(
-  builder: MeshBuilder,
-  { frames }: Joint,
-  profile: readonly number[],
-  gap: readonly number[],
-): void {
-  const tip = gap.length >> 1;
-  const rim = [...gap.slice(tip + 1), ...profile, ...gap.slice(0, tip)];
-  for (let at = 0; at + 1 < rim.length; at++) {
-    const { polygon } = frames[2 * at < rim.length - 1 ? frames.length - 1 : 0];
-    builder.addPolygon(polygon, [rim[at], rim[at + 1], gap[tip]]);
+/** Draws the curve across a gap together into the middle one of the points that lie beyond it. */
+function taper(builder: MeshBuilder, { frames }: Joint, sector: Sector, curve: number[]): void {
+  const beyond = sector.chain.slice(1, -1);
+  const tip = beyond.length >> 1;
+  const outline = [...beyond.slice(tip + 1), ...curve, ...beyond.slice(0, tip)];
+  for (let at = 0; at + 1 < outline.length; at++) {
+    const { polygon } = frames[2 * at < outline.length - 1 ? sector.last : sector.first];
+    builder.addPolygon(polygon, [outline[at], outline[at + 1], beyond[tip]]);
   }
 }

@@ -6,7 +6,6 @@ import {
   inwardShift,
   LEAST_SLIDE_SINE,
   type CornerFrame,
-  type Fan,
 } from '@/modeling/kernels/corners';
 import type { Vec3 } from '@/types/geometry';
 import { Refusal } from '@/utils/errors';
@@ -28,8 +27,7 @@ export interface Joint {
 /** The joint at a corner whose next side is bevelled. */
 export function planJoint(mesh: Mesh, corner: number, edgeMask: Uint8Array): Joint {
   const { cornerEdges, previousCorners, twinCorners, edgeUses } = adjacencyOf(mesh);
-  const fan = fanAround(mesh, corner);
-  const { point, frames, closed } = fan;
+  const { point, frames, closed } = fanAround(mesh, corner);
   const outerSides = [frames[0].corner, previousCorners[frames[frames.length - 1].corner]];
   if (outerSides.some(side => twinCorners[side] === NONE && edgeUses[cornerEdges[side]] > 1)) {
     throw new Refusal('Bevel cannot reach an edge of three polygons, or of two that face apart.');
@@ -38,44 +36,49 @@ export function planJoint(mesh: Mesh, corner: number, edgeMask: Uint8Array): Joi
   const profileFrames = frames.flatMap((frame, at) =>
     at === 0 || edgeMask[cornerEdges[frame.corner]] ? [at] : [],
   );
-  const endsHere = closed && profileFrames.length === 1;
-  const shifts = endsHere ? shiftsAtEnd(frames) : shiftsBetween(fan, profileFrames);
+  const shifts = profileFrames.flatMap((start, at) => {
+    const sector = frames.slice(start, profileFrames[at + 1]);
+    const [first, last] = [sector[0], sector[sector.length - 1]];
+    const together = (shift: Vec3) => sector.map(() => [shift]);
+    if (!closed && at === 0) {
+      return together(slide(first.toNext, last.offPrevious) ?? last.offPrevious);
+    }
+    if (!closed && at === profileFrames.length - 1) {
+      return together(slide(last.toPrevious, first.offNext) ?? first.offNext);
+    }
+    const bevelEndsHere = profileFrames.length === 1;
+    if (!bevelEndsHere && canShareOnePoint(sector)) return together(inwardShift(sector));
+    return shiftsDownEdges(sector, bevelEndsHere);
+  });
   return { point, frames, shifts, profileFrames };
 }
 
-/** All the corners between two bevelled edges move together, so the joint has only profiles. */
-function shiftsBetween({ frames, closed }: Fan, profileFrames: readonly number[]): Vec3[][] {
-  return profileFrames.flatMap((start, at) => {
-    const sector = frames.slice(start, profileFrames[at + 1]);
-    const [first, last] = [sector[0], sector[sector.length - 1]];
-    let shift = inwardShift(sector);
-    if (!closed && at === 0) shift = slide(first.toNext, last.offPrevious) ?? last.offPrevious;
-    else if (!closed && at === profileFrames.length - 1) {
-      shift = slide(last.toPrevious, first.offNext) ?? first.offNext;
-    }
-    return sector.map(() => [shift]);
-  });
+// About 15 degrees. One point for polygons that bend by more would visibly warp them.
+const NEARLY_FLAT_COSINE = 0.965;
+
+/** Whether one point can lie on all the polygons between two bevelled edges. */
+function canShareOnePoint(sector: readonly CornerFrame[]): boolean {
+  const [first, second] = sector;
+  if (sector.every(({ normal }) => dot(normal, first.normal) > NEARLY_FLAT_COSINE)) return true;
+  const fold = first.toPrevious;
+  if (sector.length === 2) return !!slide(fold, first.offNext) && !!slide(fold, second.offPrevious);
+  return sector.length === 1;
 }
 
-/** Where a lone bevel ends, the point slides down each of its other edges. */
-function shiftsAtEnd(frames: readonly CornerFrame[]): Vec3[][] {
-  const first = frames[0];
-  const last = frames[frames.length - 1];
-  if (frames.length === 2) {
-    const tip = first.toPrevious;
-    return [
-      [tip, first.offNext],
-      [last.offPrevious, tip],
-    ];
-  }
-  // At an inside corner of three polygons, the edge is lengthened to meet the bevel.
-  const mayLengthen = frames.length === 3;
-  const afterBevel = slide(first.toPrevious, first.offNext, mayLengthen);
-  const beforeBevel = slide(last.toNext, last.offPrevious, mayLengthen);
-  const alongNext = frames.map(frame => frame.toNext);
-  alongNext[1] = afterBevel ?? alongNext[1];
-  alongNext[frames.length - 1] = beforeBevel ?? last.toNext;
-  return frames.map((frame, at) => {
+/** The point slides down each edge that is not bevelled, which keeps every polygon flat. */
+function shiftsDownEdges(sector: readonly CornerFrame[], bevelEndsHere: boolean): Vec3[][] {
+  const first = sector[0];
+  const last = sector[sector.length - 1];
+  // Where a bevel ends at an inside corner of three polygons, an edge is lengthened to meet it.
+  const mayLengthen = bevelEndsHere && sector.length === 3;
+  // Both ends of a profile cannot slide down the same edge.
+  const maySlide = !bevelEndsHere || sector.length > 2;
+  const afterBevel = maySlide ? slide(first.toPrevious, first.offNext, mayLengthen) : null;
+  const beforeBevel = maySlide ? slide(last.toNext, last.offPrevious, mayLengthen) : null;
+  const alongNext = sector.map(frame => frame.toNext);
+  if (afterBevel) alongNext[1] = afterBevel;
+  if (beforeBevel) alongNext[sector.length - 1] = beforeBevel;
+  return sector.map((frame, at) => {
     if (frame === first) return afterBevel ? [afterBevel] : [alongNext[1], first.offNext];
     if (frame === last) return beforeBevel ? [beforeBevel] : [last.offPrevious, alongNext[at]];
     return [alongNext[at + 1], alongNext[at]];
