@@ -1,19 +1,17 @@
-import Eye from 'lucide-react-native/icons/eye';
 import Video from 'lucide-react-native/icons/video';
 import type { ReactElement } from 'react';
 import { ActionButton } from '@/components/common/ActionButton';
+import { Label } from '@/components/common/Label';
 import { SliderField } from '@/components/common/SliderField';
 import { RANGES } from '@/document/limits';
 import type { CameraNode } from '@/document/model';
 import { useDoc } from '@/stores/editorStore';
-import { lookThroughCamera, useView } from '@/stores/viewStore';
 import { liveEdit, makeActiveCamera } from './sceneActions';
 
 const USUAL_LENSES = { sliderMin: 12, sliderMax: 200 };
 
 export function CameraFields({ node }: { node: CameraNode }): ReactElement {
   const active = useDoc().project.activeCameraId === node.id;
-  const looking = useView(view => view.throughCamera);
   return (
     <>
       <SliderField
@@ -28,12 +26,9 @@ export function CameraFields({ node }: { node: CameraNode }): ReactElement {
         }))}
       />
       {active ? (
-        <ActionButton
-          variant="secondary"
-          icon={Eye}
-          label={looking ? 'Leave the shot' : 'Frame the shot'}
-          onPress={() => lookThroughCamera(!looking)}
-        />
+        <Label variant="detail" tone="muted">
+          This camera takes the render. Look through it to frame the shot.
+        </Label>
       ) : (
         <ActionButton
           variant="secondary"
