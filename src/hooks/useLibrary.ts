@@ -58,7 +58,8 @@ export function useLibrary(showScene: () => void): Library {
   // However the Scene was left, arriving here closes its project.
   useFocusEffect(
     useCallback(() => {
-      void run('Saving', () => closeProject().finally(refresh), { cancellable: false });
+      // A failed save has a banner of its own, so it needs no toast.
+      void run('Saving', () => closeProject().then(refresh, refresh), { cancellable: false });
     }, [run, refresh]),
   );
 

@@ -1,6 +1,13 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { Pressable, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import {
+  Keyboard,
+  Platform,
+  Pressable,
+  type StyleProp,
+  StyleSheet,
+  type ViewStyle,
+} from 'react-native';
 import { DISABLED_OPACITY, radius, space, usePalette } from '@/theme';
 import { Label } from './Label';
 
@@ -9,6 +16,9 @@ const LOOKS = {
   secondary: { fill: 'control', ink: 'text' },
   danger: { fill: 'danger', ink: 'onDanger' },
 } as const;
+
+// A number still being typed commits on blur, which a phone's buttons do not cause by themselves.
+const endTyping = Platform.OS === 'web' ? undefined : () => Keyboard.dismiss();
 
 interface Props {
   label: string;
@@ -33,6 +43,7 @@ export function ActionButton({
     <Pressable
       role="button"
       aria-label={label}
+      onPressIn={endTyping}
       {...pressable}
       style={({ pressed }) => [
         styles.button,

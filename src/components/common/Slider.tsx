@@ -43,8 +43,9 @@ export function Slider({
   const follow = ({ x }: { x: number }): void => slideTo((x - THUMB / 2) / travel);
   const release = (): void => onRelease(latest.current);
 
+  // The callbacks reach React state, so they must not be copied to the UI runtime.
   const drag = usePanGesture({
-    runOnJS: true,
+    disableReanimated: true,
     enabled: !disabled,
     activeOffsetX: [-4, 4],
     onActivate: follow,
@@ -52,7 +53,7 @@ export function Slider({
     onDeactivate: release,
   });
   const tap = useTapGesture({
-    runOnJS: true,
+    disableReanimated: true,
     enabled: !disabled,
     maxDistance: 8,
     onActivate: follow,
