@@ -3,6 +3,7 @@ import { EditorLayout } from '@/components/common/EditorLayout';
 import { FoldingPanel } from '@/components/common/FoldingPanel';
 import { HistoryActions } from '@/components/common/HistoryActions';
 import { BrushFields } from '@/components/paint/BrushFields';
+import { MapPills } from '@/components/paint/MapPills';
 import { usePaintTool } from '@/components/paint/usePaintTool';
 import { Viewport } from '@/components/viewport/Viewport';
 import type { ScreenProps } from '@/navigation/routes';
@@ -19,7 +20,7 @@ export function PaintScreen({ navigation, route }: ScreenProps<'Paint'>): ReactE
     </FoldingPanel>
   );
   return (
-    <EditorLayout panel={panel}>
+    <EditorLayout panel={panel} toolbar={<MapPills />}>
       <Viewport tool={tool} />
     </EditorLayout>
   );

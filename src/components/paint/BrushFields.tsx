@@ -1,18 +1,8 @@
 import type { ReactElement } from 'react';
 import { ColourPicker } from '@/components/common/ColourPicker';
-import { PillRow } from '@/components/common/PillRow';
 import { SliderField } from '@/components/common/SliderField';
-import { MAP_CHANNELS, type MapChannel } from '@/document/model';
 import { CHANNEL_RULES } from '@/gpu/paint/channels';
 import { adjustBrush, setBrushColour, useBrush } from '@/stores/brushStore';
-
-const MAP_NAMES: Record<MapChannel, string> = {
-  color: 'Colour',
-  metallic: 'Metallic',
-  roughness: 'Roughness',
-  emission: 'Emission',
-};
-const MAP_OPTIONS = MAP_CHANNELS.map(value => ({ value, label: MAP_NAMES[value] }));
 
 const PERCENT_SLIDERS = [
   { field: 'opacity', label: 'Opacity', min: 1 },
@@ -24,12 +14,6 @@ export function BrushFields(): ReactElement {
   const colour = brush.colours[brush.channel];
   return (
     <>
-      <PillRow
-        wrap
-        options={MAP_OPTIONS}
-        value={brush.channel}
-        onChange={channel => adjustBrush({ channel })}
-      />
       {CHANNEL_RULES[brush.channel].component === null ? (
         <ColourPicker label="Paint colour" value={colour} onChange={setBrushColour} />
       ) : (
