@@ -30,7 +30,7 @@ function* shrinkInto(texels: Float32Array, size: Size, source: FloatPixels): Tas
       const count = ++texels[to + 3];
       for (let channel = 0; channel < 3; channel++) {
         const value = data[from + channel];
-        // An EXR may hold negative, infinite or NaN texels.
+        // The largest exponents of a file overflow a float.
         const valid = value > 0 && value < Infinity ? value : 0;
         texels[to + channel] += (valid - texels[to + channel]) / count;
       }

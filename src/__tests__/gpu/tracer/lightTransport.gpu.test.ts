@@ -92,6 +92,12 @@ describe('a white matte wall', () => {
     expectNear(await meanRadiance({ instances, activeCamera }), 5 * squareFormFactor(1, 1));
   });
 
+  test('gets half the light from a half-opaque emitter', async () => {
+    const glow = { baseColor: [0, 0, 0, 0.5], emission: [1, 1, 1] };
+    const instances = [WALL, place(SQUARE, glow, { position: [0, 0, 2] })];
+    expectNear(await meanRadiance({ instances }), squareFormFactor(1, 2) / 2);
+  });
+
   test('gets half the sun through a half-opaque sheet', async () => {
     const sheet = place(SQUARE, { baseColor: [0, 0, 0, 0.5] }, { position: [0, 0, 2] });
     const lights = [lamp('directional', { intensity: Math.PI }, [0, 0, 0])];

@@ -102,7 +102,7 @@ fn sampleEmitters(position: vec3f, u: vec2f) -> LightSample {
   let distance = max(length(offset), 1e-9);
   let direction = offset / distance;
   let density = emitterDensity(surface, direction, distance);
-  return LightSample(direction, distance, emissionAt(surface) / density, density);
+  return LightSample(direction, distance, emissionAt(surface) * (opacityAt(surface) / density), density);
 }
 
 fn sampleLight(position: vec3f, u: vec2f, choice: f32) -> LightSample {

@@ -54,12 +54,15 @@ fn emissionAt(surface: Surface) -> vec3f {
   return (*material).emission * mapAt(colourMaps, (*material).layers.w, surface.uv).rgb;
 }
 
+fn opacityAt(surface: Surface) -> f32 {
+  if (!HAS_OPACITY) { return 1.0; }
+  let material = &materials[surface.material];
+  return (*material).opacity * mapAt(colourMaps, (*material).layers.x, surface.uv).a;
+}
+
 fn stopsRay(hit: Hit, seed: u32) -> bool {
   if (!HAS_OPACITY) { return true; }
-  let surface = surfaceAt(hit);
-  let material = &materials[surface.material];
-  let opacity = (*material).opacity * mapAt(colourMaps, (*material).layers.x, surface.uv).a;
-  return unitFloat(hash(hash(seed + hit.instance) + hit.triangle)) < opacity;
+  return unitFloat(hash(hash(seed + hit.instance) + hit.triangle)) < opacityAt(surfaceAt(hit));
 }
 
 fn rayFrom(surface: Surface, direction: vec3f) -> Ray {
