@@ -1,39 +1,58 @@
-import { FloatType } from 'three';
-import { HDRLoader } from 'three/examples/jsm/loaders/HDRLoader.js';
-import type { EncodedImage, FloatPixels } from '@/types/image';
+import type { Bytes, EncodedImage, FloatPixels } from '@/types/image';
 import { UnreadableFile } from '@/utils/errors';
-import { damagedImage } from './image';
+import { damagedImage, radianceHeader } from './image';
 
-// three divides a mantissa by 255; Radiance, Blender and OpenImageIO divide it by 256.
-const MANTISSA_CORRECTION = 255 / 256;
-// three stops quietly where a file is cut, but rejects zeros. These outlast the longest run.
-const END_PADDING = 132;
+// three has a loader for this, but it would bring the whole of three into the phone's bundle.
+// The format: Greg Ward, "Real Pixels", Graphics Gems II.
 
-function parseRadiance({ bytes }: EncodedImage): FloatPixels['data'] {
-  const padded = new Uint8Array(bytes.length + END_PADDING);
-  padded.set(bytes);
-  try {
-    const { data } = new HDRLoader().setDataType(FloatType).parse(padded.buffer);
-    return data as FloatPixels['data'];
-  } catch {
-    throw damagedImage();
+const LONGEST_LITERAL = 128;
+const SCALES = Float64Array.from({ length: 256 }, (_, exponent) =>
+  exponent === 0 ? 0 : 2 ** (exponent - 136),
+);
+
+function isCompressedRow(bytes: Bytes, at: number, width: number): boolean {
+  return bytes[at] === 2 && bytes[at + 1] === 2 && ((bytes[at + 2] << 8) | bytes[at + 3]) === width;
+}
+
+/** Each channel in turn, as runs and literals. Gives where the next row starts. */
+function readCompressedRow(bytes: Bytes, start: number, row: Bytes): number {
+  let at = start + 4;
+  for (let channel = 0; channel < 4; channel++) {
+    for (let to = channel; to < row.length;) {
+      const code = bytes[at++];
+      const repeats = code > LONGEST_LITERAL;
+      const end = to + (repeats ? code - LONGEST_LITERAL : code) * 4;
+      if (!(end > to && end <= row.length + channel)) throw damagedImage();
+      if (repeats) for (const value = bytes[at++]; to < end; to += 4) row[to] = value;
+      else for (; to < end; to += 4) row[to] = bytes[at++];
+    }
   }
+  return at;
+}
+
+function readPlainRow(bytes: Bytes, start: number, row: Bytes): number {
+  row.set(bytes.subarray(start, start + row.length));
+  return start + row.length;
 }
 
 /** The linear radiance of a Radiance .hdr image. */
-export function decodeEnvironment(image: EncodedImage): FloatPixels {
-  if (image.format !== 'hdr') {
-    throw new UnreadableFile('an environment must be a Radiance .hdr image.');
+export function decodeEnvironment({ format, bytes }: EncodedImage): FloatPixels {
+  const header = format === 'hdr' && radianceHeader(bytes);
+  if (!header) throw new UnreadableFile('an environment must be a Radiance .hdr image.');
+  const { width, height } = header;
+  const data = new Float32Array(width * height * 4);
+  const row = new Uint8Array(width * 4);
+  for (let at = header.pixelsStart, to = 0; to < data.length;) {
+    const readRow = isCompressedRow(bytes, at, width) ? readCompressedRow : readPlainRow;
+    at = readRow(bytes, at, row);
+    if (at > bytes.length) throw damagedImage();
+    for (let from = 0, end = row.length; from < end; from += 4, to += 4) {
+      const scale = SCALES[row[from + 3]];
+      data[to] = row[from] * scale;
+      data[to + 1] = row[from + 1] * scale;
+      data[to + 2] = row[from + 2] * scale;
+      data[to + 3] = 1;
+    }
   }
-  const { width, height } = image;
-  const data = parseRadiance(image);
-  // In a file with no compression, the padding is read as more pixels.
-  const surplus = data.length - width * height * 4;
-  if (surplus !== 0 && surplus < END_PADDING) throw damagedImage();
-  for (let at = 0, end = data.length; at < end; at += 4) {
-    data[at] *= MANTISSA_CORRECTION;
-    data[at + 1] *= MANTISSA_CORRECTION;
-    data[at + 2] *= MANTISSA_CORRECTION;
-  }
-  return { width, height, data: data.subarray(0, width * height * 4) };
+  return { width, height, data };
 }

@@ -43,10 +43,15 @@ function pngSize(bytes: Bytes): Size | null {
   return { width: view.getUint32(16), height: view.getUint32(20) };
 }
 
-function radianceSize(bytes: Bytes): Size | null {
-  const header = String.fromCharCode(...bytes.subarray(0, RADIANCE_HEADER_BYTES));
-  const match = /\n-Y +(\d+) +\+X +(\d+)/.exec(header);
-  return match && { width: Number(match[2]), height: Number(match[1]) };
+export function radianceHeader(bytes: Bytes): (Size & { readonly pixelsStart: number }) | null {
+  const text = String.fromCharCode(...bytes.subarray(0, RADIANCE_HEADER_BYTES));
+  const match = /\n-Y +(\d+) +\+X +(\d+)[ \r]*\n/.exec(text);
+  if (!match) return null;
+  if (text.slice(0, match.index).includes('FORMAT=32-bit_rle_xyze')) {
+    throw new UnreadableFile('the image’s colours are XYZ, not RGB.');
+  }
+  const pixelsStart = match.index + match[0].length;
+  return { width: Number(match[2]), height: Number(match[1]), pixelsStart };
 }
 
 const READERS: readonly {
@@ -56,7 +61,7 @@ const READERS: readonly {
 }[] = [
   { format: 'png', signature: [0x89, 0x50, 0x4e, 0x47], sizeOf: pngSize },
   { format: 'jpeg', signature: [0xff, 0xd8, 0xff], sizeOf: jpegSize },
-  { format: 'hdr', signature: [0x23, 0x3f], sizeOf: radianceSize },
+  { format: 'hdr', signature: [0x23, 0x3f], sizeOf: radianceHeader },
 ];
 
 /** Reads only the header. Pixels count as stored: like glTF, the app ignores EXIF orientation. */
@@ -68,7 +73,7 @@ export function identifyImage(bytes: Bytes): EncodedImage {
   if (Math.max(size.width, size.height) > MAX_IMAGE_SIDE) {
     throw new UnreadableFile(`the image is more than ${MAX_IMAGE_SIDE} pixels on a side.`);
   }
-  return { kind: 'encoded', format: reader.format, bytes, ...size };
+  return { kind: 'encoded', format: reader.format, bytes, width: size.width, height: size.height };
 }
 
 /** For a decoder that cannot be told to ignore orientation: EXIF data becomes a comment. */

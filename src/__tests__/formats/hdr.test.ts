@@ -1,3 +1,5 @@
+import { FloatType } from 'three';
+import { HDRLoader } from 'three/examples/jsm/loaders/HDRLoader.js';
 import { decodeEnvironment } from '@/formats/hdr';
 import { identifyImage } from '@/formats/image';
 import { channelMeans, samplesMatching } from '../support/samples';
@@ -31,7 +33,15 @@ describeWithShared('public environments', () => {
     }
   });
 
-  it.each([100, 5000, 800_000, 1_588_000])('refuses a file cut at byte %i', length => {
+  it('agrees with three on every pixel', () => {
+    const bytes = readShared('samples/hdr/dikhololo_night_1k.hdr');
+    const theirs = new HDRLoader().setDataType(FloatType).parse(bytes.buffer).data;
+    // three divides a mantissa by 255 where the format has 256.
+    const differs = (value: number, at: number) => Math.abs(value - theirs[at]) > value / 250;
+    expect(decode(bytes).data.findIndex(differs)).toBe(-1);
+  });
+
+  it.each([100, 5000, 800_000, 1_588_503])('refuses a file cut at byte %i', length => {
     const bytes = readShared('samples/hdr/rooitou_park_1k.hdr').slice(0, length);
     expect(() => decode(bytes)).toThrow('Could not read file');
   });
