@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import {
   button,
+  showPanel,
   enter,
   expect,
   field,
@@ -14,15 +15,10 @@ import {
 
 const valueOf = async (page: Page, name: string) => Number(await field(page, name).inputValue());
 
-/** Under the viewport, the list gives way to the properties of what is selected. */
-async function showList(page: Page): Promise<void> {
-  if (await button(page, 'Objects').isVisible()) await press(page, 'Objects');
-}
-
 test.beforeEach(async ({ page }) => {
   await newProject(page);
   await keepScreenshot(page, 'scene-new');
-  if (await button(page, 'Unfold panel').isVisible()) await press(page, 'Unfold panel');
+  await showPanel(page, 'Properties');
 });
 
 test('selects by tap, and transforms by gizmo and by number', async ({ page, touch }) => {
@@ -57,8 +53,11 @@ test('adds, duplicates and deletes objects', async ({ page }) => {
   await press(page, 'Add');
   await keepScreenshot(page, 'scene-add');
   await press(page, 'Add Torus', 'Duplicate');
-  await showList(page);
-  await press(page, 'Select Torus (2)', 'Delete');
+  await showPanel(page, 'Layers');
+  await press(page, 'Select Torus (2)');
+  await showPanel(page, 'Properties');
+  await press(page, 'Delete');
+  await showPanel(page, 'Layers');
   await expect(button(page, 'Select Torus')).toBeVisible();
   await expect(button(page, 'Select Torus (2)')).toBeHidden();
   await keepScreenshot(page, 'scene-list');
@@ -77,8 +76,9 @@ test('sets up lights and cameras', async ({ page }) => {
   await press(page, 'Add', 'Add Camera');
   await enter(page, 'Focal length', 85);
   await press(page, 'Make active camera');
-  await showList(page);
+  await showPanel(page, 'Layers');
   await press(page, 'Select Camera');
+  await showPanel(page, 'Properties');
   await expect(field(page, 'Focal length')).toHaveValue('35');
   await expect(button(page, 'Make active camera')).toBeVisible();
 });

@@ -45,3 +45,9 @@ export async function newProject(page: Page): Promise<void> {
   await press(page, 'New project');
   await expect(viewport(page)).toBeVisible();
 }
+
+/** On a phone the Scene's panel starts folded and has tabs; docked, it shows both parts. */
+export async function showPanel(page: Page, tab: 'Layers' | 'Properties'): Promise<void> {
+  if (await button(page, 'Unfold panel').isVisible()) await press(page, 'Unfold panel');
+  if (await button(page, tab).isVisible()) await press(page, tab);
+}

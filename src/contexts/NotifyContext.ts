@@ -1,7 +1,15 @@
 import { createContext, useContext } from 'react';
 
 export type NoticeKind = 'info' | 'success' | 'warning' | 'error';
-export type Notify = (message: string, kind?: NoticeKind) => void;
+
+export interface ToastAction {
+  readonly label: string;
+  /** Asked when it is tapped, since things may have changed while the toast showed. */
+  isAvailable(): boolean;
+  run(): void;
+}
+
+export type Notify = (message: string, kind?: NoticeKind, action?: ToastAction) => void;
 
 export const NotifyContext = createContext<Notify | null>(null);
 

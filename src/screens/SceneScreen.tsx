@@ -5,6 +5,7 @@ import Palette from 'lucide-react-native/icons/palette';
 import PencilRuler from 'lucide-react-native/icons/pencil-ruler';
 import Plus from 'lucide-react-native/icons/plus';
 import { useLayoutEffect, useState, type ReactElement } from 'react';
+import { AppendSheet } from '@/components/append/AppendSheet';
 import { EditorLayout } from '@/components/common/EditorLayout';
 import { HistoryActions } from '@/components/common/HistoryActions';
 import { IconAction } from '@/components/common/IconAction';
@@ -20,14 +21,15 @@ const headerRight = () => <HistoryActions />;
 
 export function SceneScreen({ navigation }: ScreenProps<'Scene'>): ReactElement {
   const title = useDoc().project.name;
-  const [adding, setAdding] = useState(false);
+  const [sheet, setSheet] = useState<'add' | 'append' | null>(null);
+  const closeSheet = (): void => setSheet(null);
   const scene = useSceneEditor((route, nodeId) => navigation.navigate(route, { nodeId }));
 
   useLayoutEffect(() => navigation.setOptions({ title, headerRight }), [navigation, title]);
 
   const toolbar = (
     <>
-      <IconAction icon={Plus} label="Add" caption onPress={() => setAdding(true)} />
+      <IconAction icon={Plus} label="Add" caption onPress={() => setSheet('add')} />
       <IconAction
         icon={PencilRuler}
         label="Edit"
@@ -59,7 +61,13 @@ export function SceneScreen({ navigation }: ScreenProps<'Scene'>): ReactElement 
     <EditorLayout
       toolbar={toolbar}
       panel={<ScenePanel selected={scene.selected} locked={scene.locked} />}
-      overlay={adding && <AddSheet onClose={() => setAdding(false)} />}
+      overlay={
+        sheet === 'append' ? (
+          <AppendSheet onClose={closeSheet} />
+        ) : (
+          sheet && <AddSheet onAppend={() => setSheet('append')} onClose={closeSheet} />
+        )
+      }
     >
       <Viewport {...scene.viewport} showMarkers>
         {scene.viewport.gizmo && <GizmoModes value={scene.mode} onChange={scene.setMode} />}

@@ -2,7 +2,7 @@ import { MAX_NAME_LENGTH } from '@/document/limits';
 import { stageModel } from '@/document/newProject';
 import { readGlb } from '@/formats/gltf/readGlb';
 import type { PickedFile } from '@/services/picker/filePicker';
-import { unusedName } from '@/utils/names';
+import { projectNameOf, unusedName } from '@/utils/names';
 import { controlPart, type TaskControl } from '@/utils/task';
 import { startProject } from './session';
 
@@ -12,8 +12,7 @@ export async function importProject(
   takenNames: Iterable<string>,
   control: TaskControl,
 ): Promise<readonly string[]> {
-  const stem = file.name.replace(/\.[^.]*$/, '').trim() || 'Imported';
-  const name = unusedName(stem, takenNames, MAX_NAME_LENGTH);
+  const name = unusedName(projectNameOf(file.name), takenNames, MAX_NAME_LENGTH);
   const { doc, notices } = await readGlb(file.bytes, name, controlPart(control, 0, 0.5));
   await startProject(stageModel(doc), controlPart(control, 0.5, 1));
   return notices;

@@ -13,3 +13,7 @@ export function unusedName(wanted: string, taken: Iterable<string>, maxLength = 
   }
   return name;
 }
+
+export function projectNameOf(fileName: string): string {
+  return fileName.replace(/\.[^.]*$/, '').trim() || 'Imported';
+}

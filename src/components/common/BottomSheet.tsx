@@ -12,6 +12,8 @@ interface Props {
   visible?: boolean;
   title: string;
   onClose: () => void;
+  /** Covers the sheet and the screen behind it, as a BusyOverlay does. */
+  overlay?: ReactNode;
   children: ReactNode;
 }
 
@@ -22,6 +24,7 @@ export function BottomSheet({
   visible = true,
   title,
   onClose,
+  overlay,
   children,
 }: Props): ReactElement | null {
   const palette = usePalette();
@@ -43,6 +46,7 @@ export function BottomSheet({
           {children}
         </ScrollView>
       </Animated.View>
+      {overlay}
     </ModalLayer>
   );
 }

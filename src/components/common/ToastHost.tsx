@@ -1,11 +1,18 @@
 import { type ReactElement, type ReactNode, useCallback, useEffect, useState } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { type NoticeKind, type Notify, NotifyContext } from '@/contexts/NotifyContext';
+import {
+  type NoticeKind,
+  type Notify,
+  NotifyContext,
+  type ToastAction,
+} from '@/contexts/NotifyContext';
 import { space } from '@/theme';
 import { Banner } from './Banner';
+import { Pill } from './Pill';
 
 const SHORTEST_MS = 3000;
+const WITH_ACTION_MS = 8000;
 const READING_MS_PER_CHARACTER = 60;
 const HEADER_CLEARANCE = 72;
 
@@ -15,19 +22,35 @@ interface Props {
   pinned?: ReactNode;
 }
 
-/** Shows the latest toast under the header. Touches pass through it. */
+/** Shows the latest toast under the header. Touches pass through one that has no action. */
 export function ToastHost({ children, pinned }: Props): ReactElement {
   const insets = useSafeAreaInsets();
-  const [toast, setToast] = useState<{ message: string; kind?: NoticeKind } | null>(null);
-  const notify = useCallback<Notify>((message, kind) => setToast({ message, kind }), []);
+  const [toast, setToast] = useState<{
+    message: string;
+    kind?: NoticeKind;
+    action?: ToastAction;
+  } | null>(null);
+  const notify = useCallback<Notify>(
+    (message, kind, action) => setToast({ message, kind, action }),
+    [],
+  );
 
   useEffect(() => {
     if (!toast) return undefined;
     AccessibilityInfo.announceForAccessibility(toast.message);
-    const duration = Math.max(SHORTEST_MS, toast.message.length * READING_MS_PER_CHARACTER);
+    const duration = Math.max(
+      toast.action ? WITH_ACTION_MS : SHORTEST_MS,
+      toast.message.length * READING_MS_PER_CHARACTER,
+    );
     const timer = setTimeout(() => setToast(null), duration);
     return () => clearTimeout(timer);
   }, [toast]);
+
+  const action = toast?.action;
+  const act = (): void => {
+    setToast(null);
+    if (action?.isAvailable()) action.run();
+  };
 
   return (
     <NotifyContext value={notify}>
@@ -35,8 +58,10 @@ export function ToastHost({ children, pinned }: Props): ReactElement {
       <View style={[styles.stack, { top: insets.top + HEADER_CLEARANCE }]}>
         {pinned}
         {toast && (
-          <View style={styles.toast}>
-            <Banner {...toast} />
+          <View style={!action && styles.toast}>
+            <Banner message={toast.message} kind={toast.kind}>
+              {action && <Pill label={action.label} selected onPress={act} />}
+            </Banner>
           </View>
         )}
       </View>

@@ -46,6 +46,7 @@ export function ProjectMenu({ project, library, onClose }: Props): ReactElement 
     case 'rename':
       return (
         <RenameDialog
+          title="Rename project"
           name={name}
           onRename={typed => finish(() => library.update(id, { name: typed }))}
           onClose={onClose}

@@ -5,12 +5,13 @@ import { TextField } from '@/components/common/TextField';
 import { nameSchema } from '@/document/limits';
 
 interface Props {
+  title: string;
   name: string;
   onRename: (name: string) => void;
   onClose: () => void;
 }
 
-export function RenameDialog({ name, onRename, onClose }: Props): ReactElement {
+export function RenameDialog({ title, name, onRename, onClose }: Props): ReactElement {
   const [text, setText] = useState(name);
   const [error, setError] = useState<string | null>(null);
 
@@ -22,7 +23,7 @@ export function RenameDialog({ name, onRename, onClose }: Props): ReactElement {
 
   return (
     <Dialog
-      title="Rename project"
+      title={title}
       confirmLabel="Rename"
       onConfirm={submit}
       onClose={onClose}

@@ -1,6 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
+import Combine from 'lucide-react-native/icons/combine';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { ActionRow } from '@/components/common/ActionRow';
 import { BottomSheet } from '@/components/common/BottomSheet';
 import { declaredIcon } from '@/components/common/declaredIcon';
 import { IconAction } from '@/components/common/IconAction';
@@ -32,7 +34,12 @@ const SECTIONS: Record<string, Choice[]> = {
   Cameras: [{ label: 'Camera', icon: KIND_ICONS.camera, create: cameraAt }],
 };
 
-export function AddSheet({ onClose }: { onClose: () => void }): ReactElement {
+interface Props {
+  onAppend: () => void;
+  onClose: () => void;
+}
+
+export function AddSheet({ onAppend, onClose }: Props): ReactElement {
   const add = (create: Choice['create']) => {
     addAtFocus(create);
     onClose();
@@ -60,6 +67,12 @@ export function AddSheet({ onClose }: { onClose: () => void }): ReactElement {
           </View>
         </View>
       ))}
+      <ActionRow
+        icon={Combine}
+        label="Append project"
+        description="Bring another project in as a group"
+        onPress={onAppend}
+      />
     </BottomSheet>
   );
 }

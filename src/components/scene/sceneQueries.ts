@@ -3,26 +3,9 @@ import type { ViewportTouch } from '@/components/viewport/viewportTool';
 import { evaluate } from '@/document/evaluate';
 import type { MeshNode, SceneNode, StudioDocument } from '@/document/model';
 import { pickScene } from '@/document/pick';
-import { childrenOf, isLocked, withDescendants } from '@/document/tree';
+import { isLocked, withDescendants } from '@/document/tree';
 import { Refusal } from '@/utils/errors';
 import type { Id } from '@/utils/ids';
-
-export interface OutlineRow {
-  readonly node: SceneNode;
-  readonly depth: number;
-}
-
-/** Every node, each parent just before its children. */
-export function outlineOf(
-  doc: StudioDocument,
-  parentId: Id | null = null,
-  depth = 0,
-): OutlineRow[] {
-  return childrenOf(doc, parentId).flatMap(node => [
-    { node, depth },
-    ...outlineOf(doc, node.id, depth + 1),
-  ]);
-}
 
 /** A tap passes through locked nodes. */
 export function nodeUnder(doc: StudioDocument, frame: number, touch: ViewportTouch): Id | null {

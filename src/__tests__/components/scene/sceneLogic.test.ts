@@ -1,5 +1,5 @@
 import { cameraAt, lightAt, primitiveAt, type Focus } from '@/components/scene/addNodes';
-import { meshToWorkOn, nodeUnder, outlineOf } from '@/components/scene/sceneQueries';
+import { meshToWorkOn, nodeUnder } from '@/components/scene/sceneQueries';
 import { touchAt } from '@/components/viewport/projection';
 import { createEmptyDocument, createGroupNode, createMeshNode } from '@/document/create';
 import { addNode } from '@/document/edit';
@@ -43,15 +43,6 @@ describe('the mesh to edit or paint', () => {
       'Near is locked.',
     );
   });
-});
-
-it('lists children under their parents', () => {
-  const rows = outlineOf(docOf(group, far, near)).map(({ node, depth }) => [node.name, depth]);
-  expect(rows).toEqual([
-    ['Group', 0],
-    ['Near', 1],
-    ['Far', 0],
-  ]);
 });
 
 describe('adding', () => {
