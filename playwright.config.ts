@@ -37,7 +37,8 @@ export default defineConfig({
     { name: 'tablet', use: { viewport: { width: 1180, height: 820 } } },
   ],
   webServer: {
-    command: `vite build ${vite} --minify false && vite preview ${vite} --port ${port} --strictPort`,
+    // Vite allows a project one preview server by default, and bin/preview may be open.
+    command: `vite build ${vite} --minify false && vite preview ${vite} --port ${port} --strictPort --bypass-lock`,
     url: baseURL,
     timeout: 180_000,
   },
