@@ -4,6 +4,7 @@ import { FoldingPanel } from '@/components/common/FoldingPanel';
 import { HistoryActions } from '@/components/common/HistoryActions';
 import { BrushFields } from '@/components/paint/BrushFields';
 import { MapPills } from '@/components/paint/MapPills';
+import { UnwrapProgress } from '@/components/paint/UnwrapProgress';
 import { usePaintTool } from '@/components/paint/usePaintTool';
 import { Viewport } from '@/components/viewport/Viewport';
 import type { ScreenProps } from '@/navigation/routes';
@@ -21,7 +22,9 @@ export function PaintScreen({ navigation, route }: ScreenProps<'Paint'>): ReactE
   );
   return (
     <EditorLayout panel={panel} toolbar={<MapPills />}>
-      <Viewport tool={tool} />
+      <Viewport tool={tool}>
+        <UnwrapProgress />
+      </Viewport>
     </EditorLayout>
   );
 }

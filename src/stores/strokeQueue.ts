@@ -1,9 +1,12 @@
+import { create } from 'zustand';
 import type { StudioDocument } from '@/document/model';
 import { acquireDevice } from '@/gpu/device';
 import { beginStroke, type Stroke, type StrokeRequest } from '@/gpu/paint/stroke';
 import { mapTextures } from '@/gpu/textures/mapTextures';
 import { services } from '@/services/hostServices';
 import type { Vec2 } from '@/types/geometry';
+import { Cancelled } from '@/utils/errors';
+import type { TaskControl } from '@/utils/task';
 import { editor, useEditor } from './editorStore';
 import { requestRedraw } from './viewStore';
 
@@ -26,6 +29,12 @@ export interface StrokeHandle {
   /** Settles when the stroke is in the document or dropped; rejects if it could not be painted. */
   readonly done: Promise<void>;
 }
+
+/** How far a slow unwrap has got, 0 to 1. Null when no stroke is waiting for one. */
+export const useUnwrapping = create<{ readonly progress: number | null }>(() => ({
+  progress: null,
+}));
+const showProgress = (progress: number | null): void => useUnwrapping.setState({ progress });
 
 let queued: QueuedStroke[] = [];
 let tail: Promise<void> = Promise.resolve();
@@ -89,6 +98,15 @@ function holdPreview(entry: QueuedStroke, start: StudioDocument) {
   };
 }
 
+function controlOf(entry: QueuedStroke): TaskControl {
+  const signal = {
+    get aborted() {
+      return isCancelled(entry);
+    },
+  };
+  return { signal, onProgress: showProgress };
+}
+
 async function paint(entry: QueuedStroke): Promise<void> {
   const { committed: start, frame } = useEditor.getState();
   if (isCancelled(entry) || start?.project.id !== entry.projectId) return;
@@ -98,10 +116,19 @@ async function paint(entry: QueuedStroke): Promise<void> {
   try {
     const device = await acquireDevice();
     const textures = mapTextures(device, services().images);
-    stroke = await beginStroke({ device, textures }, start, frame, entry.request);
+    const beginning = beginStroke(
+      { device, textures },
+      start,
+      frame,
+      entry.request,
+      controlOf(entry),
+    );
+    stroke = await beginning.finally(() => showProgress(null));
     preview.show(stroke.preview);
     await followFinger(entry, stroke, device);
     if (!isCancelled(entry)) result = await stroke.finish();
+  } catch (error) {
+    if (!(error instanceof Cancelled)) throw error;
   } finally {
     preview.release(result);
     stroke?.dispose();

@@ -15,7 +15,7 @@ import type { TiledImage } from '@/types/image';
 import { Refusal } from '@/utils/errors';
 import { newId, type Id } from '@/utils/ids';
 import { unusedName } from '@/utils/names';
-import { runInSlices } from '@/utils/task';
+import { runInSlices, type TaskControl } from '@/utils/task';
 import { bakeMap, plainMap, SAME_UVS, transferBetween, type UvTransfer } from './bake';
 import { CHANNEL_RULES } from './channels';
 
@@ -39,12 +39,13 @@ export async function prepareNode(
   original: StudioDocument,
   nodeId: Id,
   channel: MapChannel,
+  control: TaskControl,
 ): Promise<{ doc: StudioDocument; slots: PreparedSlot[] }> {
   const node = meshNode(original, nodeId);
   if (!node) throw new Refusal('Only a mesh can be painted.');
   if (isLocked(original, nodeId)) throw new Refusal('Unlock this object to paint it.');
 
-  const { mesh, unwrappedSlots } = await runInSlices(makePaintable(node.mesh));
+  const { mesh, unwrappedSlots } = await runInSlices(makePaintable(node.mesh), control);
   let doc = mesh === node.mesh ? original : putNodes(original, { ...node, mesh });
   const slots: PreparedSlot[] = [];
   for (const slot of slotsOf(mesh)) {

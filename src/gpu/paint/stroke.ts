@@ -6,6 +6,7 @@ import type { Vec2 } from '@/types/geometry';
 import type { TiledImage } from '@/types/image';
 import { Refusal } from '@/utils/errors';
 import type { Id } from '@/utils/ids';
+import type { TaskControl } from '@/utils/task';
 import type { Brush, StrokeView } from './brush';
 import { storedValue } from './channels';
 import { prepareNode, type PaintGpu } from './prepareNode';
@@ -59,10 +60,11 @@ export async function beginStroke(
   original: StudioDocument,
   frame: number,
   request: StrokeRequest,
+  control: TaskControl,
 ): Promise<Stroke> {
   const { device } = gpu;
   const { nodeId, brush, view } = request;
-  const { doc, slots } = await prepareNode(gpu, original, nodeId, brush.channel);
+  const { doc, slots } = await prepareNode(gpu, original, nodeId, brush.channel, control);
   const { instances } = evaluate(doc, frame);
   const instanceIndex = instances.findIndex(instance => instance.nodeId === nodeId);
   if (instanceIndex < 0) throw new Refusal('Show this object to paint it.');

@@ -38,9 +38,11 @@ const paintable = new WeakSet<Mesh>();
 export function* makePaintable(original: Mesh): Task<PaintableMesh> {
   const unwrappedSlots: number[] = [];
   let mesh = original;
-  for (const slot of paintable.has(original) ? [] : slotsOf(original)) {
-    if (!(yield* uvProblem(original, slot))) continue;
-    mesh = yield* unwrapSlot(mesh, slot);
+  const slots = paintable.has(original) ? [] : slotsOf(original);
+  for (const [index, slot] of slots.entries()) {
+    const progress = (share: number): number => (index + share) / slots.length;
+    if (!(yield* asPart(uvProblem(original, slot), progress(0), progress(0.3)))) continue;
+    mesh = yield* asPart(unwrapSlot(mesh, slot), progress(0.3), progress(1));
     unwrappedSlots.push(slot);
   }
   paintable.add(mesh);

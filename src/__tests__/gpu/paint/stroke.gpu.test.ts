@@ -2,9 +2,11 @@ import { createEmptyDocument, createMaterial, createMeshNode } from '@/document/
 import { addNode, putMaterial, putNodes } from '@/document/edit';
 import { evaluate } from '@/document/evaluate';
 import { readGlb } from '@/formats/gltf/readGlb';
+import { releaseDevice } from '@/gpu/device';
 import { meshFromPolygons } from '@/mesh/mesh';
 import { polygonNormals } from '@/mesh/normals';
 import { triangulate } from '@/mesh/triangulate';
+import { PRIMITIVES } from '@/modeling/primitives';
 import { cubeMesh } from '@/modeling/primitives/cube';
 import { initialValues, runTool, TOOLS } from '@/modeling/tools';
 import { nodeImages } from '@/services/images/nodeImages.node';
@@ -191,6 +193,31 @@ describe('a stroke', () => {
     ]) {
       expectPaint(node.id, place, GREY);
     }
+  });
+
+  it('leaves no specks on a sphere, even at its pole', async () => {
+    const mesh = PRIMITIVES.find(({ name }) => name === 'Sphere').build();
+    const sphere = createMeshNode('Sphere', mesh);
+    openNodes(sphere);
+    await paintThrough(sphere.id, viewFrom([0.5, 3, 1]), [[0, 0, 0]], { size: 800 });
+    const pixels = pixelsOf(materialOf(sphere.id).maps.color);
+    const { cornerUvs, cornerPoints, positions } = editor.committed().nodes.get(sphere.id).mesh;
+    const coloursWhere = test =>
+      new Set(
+        Array.from(cornerPoints.keys())
+          .filter(corner => test(positions[3 * cornerPoints[corner] + 1]))
+          .map(corner => sampleMap(pixels, blend(cornerUvs, 2, [corner], [1])).join()),
+      );
+    expect(coloursWhere(y => y > 0.35)).toEqual(new Set([RED.join()]));
+    expect(coloursWhere(y => y < -0.25)).toEqual(new Set([GREY.join()]));
+  });
+
+  it('paints again on a new device once the old one is lost', async () => {
+    const id = openCube();
+    await paintThrough(id, FRONT, [onFront(-0.3, 0)]);
+    await releaseDevice();
+    await paintThrough(id, FRONT, [onFront(0.3, 0)]);
+    [-0.3, 0.3].forEach(x => expectPaint(id, onFront(x, 0), RED));
   });
 
   it('lands on a subdivided surface', async () => {
