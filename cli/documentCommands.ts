@@ -1,4 +1,5 @@
 import { parseArgs } from 'node:util';
+import { IN_PLACE, appendDocument } from '@/document/append/append';
 import { FRAME_RATES, type StudioDocument } from '@/document/model';
 import { createProject } from '@/document/newProject';
 import { Refusal } from '@/utils/errors';
@@ -41,4 +42,11 @@ export async function infoCommand(args: string[]): Promise<object> {
 export async function convertCommand(args: string[]): Promise<object> {
   const [input, output] = pathsIn(args, 2, 'convert IN OUT');
   return writeAndDescribe(output, await readAndReport(input));
+}
+
+export async function appendCommand(args: string[]): Promise<object> {
+  const [destination, input, output] = pathsIn(args, 3, 'append DESTINATION IN OUT');
+  const scene = await readAndReport(destination);
+  const source = await readAndReport(input);
+  return writeAndDescribe(output, appendDocument(scene, source, IN_PLACE).doc);
 }

@@ -1,10 +1,11 @@
 import { Refusal, messageOf } from '@/utils/errors';
-import { convertCommand, infoCommand, newCommand } from './documentCommands';
+import { appendCommand, convertCommand, infoCommand, newCommand } from './documentCommands';
 
 const COMMANDS = new Map<string, (args: string[]) => Promise<object>>([
   ['new', newCommand],
   ['info', infoCommand],
   ['convert', convertCommand],
+  ['append', appendCommand],
   ['render', async args => (await import('./render')).renderCommand(args)],
 ]);
 

@@ -46,6 +46,7 @@ function rewriteAt(
   if (value === null || value === undefined) return value;
   if (depth === path.length) return change(value);
   if (Array.isArray(value)) {
+    if (value.length === 0) return value;
     const items = value.map(item => rewriteAt(item, path, depth + 1, change));
     return items.some((item, index) => item !== value[index]) ? items : value;
   }
@@ -54,9 +55,16 @@ function rewriteAt(
   return field === record[path[depth]] ? value : { ...record, [path[depth]]: field };
 }
 
-function rewriterFor<Item>(holder: Holder, rewrite: Rewrite): (item: Item) => Item {
-  const fields = Object.entries(REFERENCES[holder]).map(([path, content]) => ({
+function fieldsOf(holder: Holder): { path: string[]; content: Content }[] {
+  return Object.entries(REFERENCES[holder]).map(([path, content]) => ({
     path: path.split('.'),
+    content,
+  }));
+}
+
+function rewriterFor<Item>(holder: Holder, rewrite: Rewrite): (item: Item) => Item {
+  const fields = fieldsOf(holder).map(({ path, content }) => ({
+    path,
     change: (value: unknown) => rewrite(value, content),
   }));
   return item =>
@@ -68,8 +76,13 @@ function rewriteDocument(doc: StudioDocument, rewrite: Rewrite): StudioDocument 
     name: Table,
     items: ReadonlyMap<Id, Item>,
   ): Map<Id, Item> => {
-    const rewritten = Array.from(items.values(), rewriterFor<Item>(name, rewrite));
-    return new Map(rewritten.map(item => [item.id, item]));
+    const rewriteItem = rewriterFor<Item>(name, rewrite);
+    const rewritten = new Map<Id, Item>();
+    items.forEach(item => {
+      const next = rewriteItem(item);
+      rewritten.set(next.id, next);
+    });
+    return rewritten;
   };
   return {
     project: rewriterFor<StudioDocument['project']>('project', rewrite)(doc.project),
@@ -83,13 +96,33 @@ function rewriteDocument(doc: StudioDocument, rewrite: Rewrite): StudioDocument 
   };
 }
 
+/** Walks only the fields of the wanted content, and copies nothing. */
+function visitFields(
+  doc: StudioDocument,
+  isWanted: (content: Content) => boolean,
+  visit: (value: unknown, content: Content) => void,
+): void {
+  for (const holder of Object.keys(REFERENCES) as Holder[]) {
+    for (const { path, content } of fieldsOf(holder).filter(field => isWanted(field.content))) {
+      const look = (value: unknown): unknown => {
+        visit(value, content);
+        return value;
+      };
+      const visitRecord = (record: unknown) => rewriteAt(record, path, 0, look);
+      if (holder === 'project' || holder === 'environment') visitRecord(doc[holder]);
+      else doc[holder].forEach(visitRecord);
+    }
+  }
+}
+
 /** Each image once. */
 export function imagesOf(doc: StudioDocument): MapImage[] {
   const images = new Set<MapImage>();
-  rewriteDocument(doc, (value, content) => {
-    if (content === 'image') images.add(value as MapImage);
-    return value;
-  });
+  visitFields(
+    doc,
+    content => content === 'image',
+    image => images.add(image as MapImage),
+  );
   return Array.from(images);
 }
 
@@ -108,10 +141,11 @@ export function withFreshIds(
   makeId: () => Id,
 ): { doc: StudioDocument; freshIds: ReadonlyMap<Id, Id> } {
   const freshIds = new Map<Id, Id>();
-  rewriteDocument(doc, (id, content) => {
-    if (content === 'ownId') freshIds.set(id as Id, makeId());
-    return id;
-  });
+  visitFields(
+    doc,
+    content => content === 'ownId',
+    id => freshIds.set(id as Id, makeId()),
+  );
   return { doc: rewriteDocument(doc, value => freshIds.get(value as Id) ?? value), freshIds };
 }
 
@@ -119,17 +153,24 @@ export function dropDanglingReferences(doc: StudioDocument): {
   doc: StudioDocument;
   dropped: number;
 } {
+  const dangles = (value: unknown, content: Content): boolean =>
+    typeof content !== 'string' && !content.some(table => doc[table].has(value as Id));
   let dropped = 0;
-  const cleared = rewriteDocument(doc, (value, content) => {
-    if (typeof content === 'string' || content.some(table => doc[table].has(value as Id)))
-      return value;
-    dropped++;
-    return null;
-  });
+  visitFields(
+    doc,
+    content => typeof content !== 'string',
+    (value, content) => {
+      if (dangles(value, content)) dropped++;
+    },
+  );
+  if (dropped === 0) return { doc, dropped };
+  const cleared = rewriteDocument(doc, (value, content) =>
+    dangles(value, content) ? null : value,
+  );
   const keyframes = new Map(
     Array.from(cleared.keyframes).filter(([, key]) => key.ownerId !== null),
   );
-  return { doc: dropped > 0 ? { ...cleared, keyframes } : doc, dropped };
+  return { doc: { ...cleared, keyframes }, dropped };
 }
 
 /** For a document that came from a file. */

@@ -37,7 +37,25 @@ test('new writes a cube, a camera and a light, which info reads', () => {
   expect(readdirSync(folder)).toEqual(['box.usda']);
 });
 
+test('append copies a project into itself, under a new group and with fresh ids', () => {
+  const before = printed('new', 'box.usda');
+  const after = printed('append', 'box.usda', 'box.usda', 'box.usda');
+  expect(after).toMatchObject({
+    polygons: 12,
+    size: [1, 1, 1],
+    activeCameraId: before.activeCameraId,
+  });
+  const nodes: { id: string; parentId: string | null }[] = after.nodes;
+  expect(new Set(nodes.map(node => node.id)).size).toBe(7);
+  const roots = nodes.filter(node => node.parentId === null);
+  expect(roots).toMatchObject([...before.nodes, { kind: 'group', name: 'box' }]);
+  expect(nodes.filter(node => node.parentId === roots[3].id)).toHaveLength(3);
+  expect(sorted(printed('info', 'box.usda'))).toEqual(sorted(after));
+});
+
 test.each([
+  ['append bad.glb bad.glb out.usda', 'Could not read file'],
+  ['append bad.glb out.usda', 'Usage: studio append'],
   ['convert bad.glb out.usda', 'Could not read file'],
   ['new out.usda --fps 25', 'frame rate'],
   ['new folder.usda', 'is a folder'],

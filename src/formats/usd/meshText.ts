@@ -4,10 +4,12 @@ import { boundsOfPoints } from '@/utils/bounds';
 import { IDENTITY_MATRIX } from '@/utils/math';
 import { memoByIdentity } from '@/utils/memo';
 import { asPart, type Task } from '@/utils/task';
+import { indexUvs } from './indexedUvs';
 import { printNumbers, type NumberArray } from './numberArrays';
 
 /** USD's sharpness for an edge that stays sharp at every level. */
 const FULLY_SHARP = 10;
+const UV_INDICES = 'int[] primvars:st:indices';
 
 type TextByRole = Map<string, Bytes[]>;
 
@@ -26,6 +28,11 @@ export class ArrayTexts {
     const text = roles.get(role) ?? (yield* printNumbers(values(), width));
     roles.set(role, text);
     return text;
+  }
+
+  /** Whether `print` would have no need of the values. */
+  has(source: object, role: string): boolean {
+    return (this.thisSave.get(source) ?? lastSave.get(source))?.has(role) ?? false;
   }
 
   keepForNextSave(): void {
@@ -79,7 +86,14 @@ export function* printMeshArrays(mesh: Mesh, texts: ArrayTexts): Task<ArrayText[
     row('int[] faceVertexIndices', 1, cornerPoints),
     row('point3f[] points', 3, positions),
   ];
-  if (cornerUvs) rows.push(row('texCoord2f[] primvars:st', 2, cornerUvs));
+  if (cornerUvs) {
+    const isPrinted = texts.has(cornerUvs, UV_INDICES);
+    const uvs = yield* asPart(indexUvs(isPrinted ? new Float32Array(0) : cornerUvs), 0, 0);
+    rows.push(
+      row('texCoord2f[] primvars:st', 2, cornerUvs, () => uvs.values),
+      row(UV_INDICES, 1, cornerUvs, () => uvs.indices),
+    );
+  }
   if (cornerNormals) rows.push(row('normal3f[] primvars:normals', 3, cornerNormals));
   if (sharpness.length > 0) {
     rows.push(
@@ -93,7 +107,8 @@ export function* printMeshArrays(mesh: Mesh, texts: ArrayTexts): Task<ArrayText[
   for (const [index, [declaration, width, source, values]] of rows.entries()) {
     const task = texts.print(source, declaration, width, values);
     const text = yield* asPart(task, index / rows.length, (index + 1) / rows.length);
-    const interpolation = declaration.includes('primvars:') ? 'faceVarying' : undefined;
+    const isPrimvar = declaration.includes('primvars:') && declaration !== UV_INDICES;
+    const interpolation = isPrimvar ? 'faceVarying' : undefined;
     arrays.push({ declaration, text, interpolation });
   }
   return arrays;

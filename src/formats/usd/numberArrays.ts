@@ -5,12 +5,11 @@ import type { Task } from '@/utils/task';
 // Nearly all of a file is these arrays, so they go between numbers and bytes with no strings made.
 // The loops are plain functions with literal character codes: Hermes runs a generator's locals and
 // a module's constants through memory. Codes: 10 newline, 32 space, 40 (, 41 ), 43 +, 44 comma,
-// 45 -, 46 point, 48-57 digits, 69 and 101 E and e.
+// 45 -, 46 point, 48-57 digits, 93 ].
 
 /** Every power of ten that a double holds exactly, so that one division rounds as strtod does. */
 const POWERS_OF_TEN = Array.from({ length: 23 }, (_, power) => Number(`1e${power}`));
 const NUMBERS_PER_STEP = 6144;
-const BYTES_PER_STEP = 65536;
 const LONGEST_NUMBER = 32;
 
 export type NumberArray = Float32Array | Uint32Array;
@@ -90,76 +89,113 @@ export function* printNumbers(values: NumberArray, width: 1 | 2 | 3): Task<Bytes
   return chunks;
 }
 
-const isSeparator = (code: number): boolean =>
-  code <= 32 || code === 44 || code === 40 || code === 41;
+const endsNumber = (code: number): boolean =>
+  code <= 32 || code === 44 || code === 40 || code === 41 || code === 93;
 
-function parseExtreme(text: Bytes, from: number, to: number): number {
-  if (to - from > 2 * LONGEST_NUMBER) return NaN;
-  const value = Number(String.fromCharCode(...text.subarray(from, to)));
+interface Cursor {
+  readonly bytes: Bytes;
+  at: number;
+}
+
+/** Any spelling that the loops below leave alone. NaN if it is not a finite 32-bit float. */
+function parseUnusual(cursor: Cursor, start: number): number {
+  const { bytes } = cursor;
+  const limit = Math.min(bytes.length, start + 2 * LONGEST_NUMBER);
+  let end = start;
+  while (end < limit && !endsNumber(bytes[end])) end++;
+  cursor.at = end;
+  if (end === limit) return NaN;
+  const value = Number(String.fromCharCode(...bytes.subarray(start, end)));
   return Number.isFinite(Math.fround(value)) ? value : NaN;
 }
 
-/** Gives how many numbers it read, or −1 at anything else. No number crosses `to`. */
-function parseRun(text: Bytes, from: number, to: number, values: Float32Array | Int32Array) {
+// Both loops stop at the closing bracket or when `values` is full, and give how many numbers they
+// read, or −1 at anything else. They are apart because one loop for both kinds is much slower.
+
+function parseFloats(cursor: Cursor, values: Float32Array): number {
   const powers = POWERS_OF_TEN;
-  const whole = values instanceof Int32Array;
+  const text = cursor.bytes;
+  const room = values.length;
+  let at = cursor.at;
   let count = 0;
-  for (let at = from; at < to; at++) {
+  for (; count < room; count++) {
     let code = text[at];
-    if (code <= 32 || code === 44 || code === 40 || code === 41) continue;
+    while (code === 44 || code <= 32 || code === 40 || code === 41) code = text[++at];
+    if (code === 93) break;
     const start = at;
-    const negative = code === 45;
-    if (negative) code = text[++at];
+    const sign = code === 45 ? -1 : 1;
+    if (sign < 0) code = text[++at];
     const firstDigit = at;
-    let value = 0;
-    for (; code >= 48 && code <= 57; code = text[++at]) value = value * 10 + (code - 48);
-    const hasDigits = at > firstDigit;
+    let digits = 0;
+    for (; code >= 48 && code <= 57; code = text[++at]) digits = digits * 10 + (code - 48);
+    const point = at;
     let decimals = 0;
     if (code === 46) {
-      const point = ++at;
-      for (code = text[at]; code >= 48 && code <= 57; code = text[++at]) {
-        value = value * 10 + (code - 48);
+      for (code = text[++at]; code >= 48 && code <= 57; code = text[++at]) {
+        digits = digits * 10 + (code - 48);
       }
-      decimals = at - point;
+      decimals = at - point - 1;
     }
-    const ended = code === 44 || code === 41 || code <= 32 || at === to;
-    if (ended && hasDigits && value < 1e15 && decimals <= 22) {
-      value = (negative ? -value : value) / powers[decimals];
+    const ended = code === 44 || code === 41 || code === 93;
+    if (ended && point > firstDigit && digits < 1e15 && decimals <= 22) {
+      values[count] = (digits / powers[decimals]) * sign;
     } else {
-      while (at < to && !isSeparator(text[at])) at++;
-      value = parseExtreme(text, start, at);
+      const value = parseUnusual(cursor, start);
       if (Number.isNaN(value)) return -1;
+      values[count] = value;
+      at = cursor.at;
     }
-    if (whole && (value | 0) !== value) return -1;
-    values[count++] = value;
   }
+  cursor.at = at;
   return count;
 }
 
-/** Reads the text between an array's brackets. Null if it is not all finite numbers of the kind. */
+function parseIntegers(cursor: Cursor, values: Int32Array): number {
+  const text = cursor.bytes;
+  const room = values.length;
+  let at = cursor.at;
+  let count = 0;
+  for (; count < room; count++) {
+    let code = text[at];
+    while (code === 44 || code <= 32) code = text[++at];
+    if (code === 93) break;
+    const start = at;
+    let value = 0;
+    for (; code >= 48 && code <= 57; code = text[++at]) value = value * 10 + (code - 48);
+    if ((code !== 44 && code !== 93) || value > 2147483647) {
+      value = parseUnusual(cursor, start);
+      if ((value | 0) !== value) return -1;
+      at = cursor.at;
+    }
+    values[count] = value;
+  }
+  cursor.at = at;
+  return count;
+}
+
+// Each run is copied out before its task yields, so all tasks can share these.
+const floatScratch = new Float32Array(NUMBERS_PER_STEP);
+const integerScratch = new Int32Array(NUMBERS_PER_STEP);
+
+/** Reads from after an array's opening bracket to after its closing one. Null at a bad number. */
 export function* parseNumbers(
-  text: Bytes,
-  start: number,
-  end: number,
+  cursor: Cursor,
   Kind: Float32ArrayConstructor | Int32ArrayConstructor,
 ): Task<Float32Array | Int32Array | null> {
-  const scratch = new Kind(Math.min(end - start, BYTES_PER_STEP));
+  const whole = Kind === Int32Array;
   const runs: (Float32Array | Int32Array)[] = [];
   let total = 0;
-  for (let from = start, to; from < end; from = to) {
-    to = Math.min(end, from + BYTES_PER_STEP);
-    while (to < end && !isSeparator(text[to])) to++;
-    const count = parseRun(text, from, to, scratch);
+  for (;;) {
+    const count = whole ? parseIntegers(cursor, integerScratch) : parseFloats(cursor, floatScratch);
     if (count < 0) return null;
-    runs.push(scratch.slice(0, count));
+    runs.push((whole ? integerScratch : floatScratch).slice(0, count));
     total += count;
-    yield to / text.length;
+    if (count < NUMBERS_PER_STEP) break;
+    yield cursor.at / cursor.bytes.length;
   }
+  cursor.at++;
+  if (runs.length === 1) return runs[0];
   const values = new Kind(total);
-  let at = 0;
-  for (const run of runs) {
-    values.set(run, at);
-    at += run.length;
-  }
+  runs.forEach((run, index) => values.set(run, index * NUMBERS_PER_STEP));
   return values;
 }

@@ -7,6 +7,7 @@ import type { Scanner } from './scanner';
 const SPECIFIERS = new Set(['def', 'over', 'class']);
 const QUALIFIERS = new Set(['custom', 'uniform', 'prepend', 'append', 'add', 'delete']);
 const FLOAT_TYPES = new Set(['float', 'float3', 'point3f', 'normal3f', 'vector3f', 'texCoord2f']);
+const OPENERS = new Set(['(', '[', '{', '@', '<']);
 const LITERALS = new Map([
   ['None', null],
   ['true', true],
@@ -51,12 +52,15 @@ function parseDictionary(scanner: Scanner, depth: number): UsdFields {
 
 function parseValue(scanner: Scanner, depth = 0): UsdValue {
   if (depth > MAX_VALUE_DEPTH) scanner.fail('a value is nested too deeply');
-  if (scanner.atString()) return scanner.string();
-  if (scanner.accept('(')) return parseList(scanner, ')', depth);
-  if (scanner.accept('[')) return parseList(scanner, ']', depth);
-  if (scanner.accept('{')) return parseDictionary(scanner, depth);
-  if (scanner.accept('@')) return new AssetPath(scanner.textUpTo('@'));
-  if (scanner.accept('<')) return new PrimPath(scanner.textUpTo('>'));
+  const first = scanner.peek();
+  if (first === '"' || first === "'") return scanner.string();
+  if (OPENERS.has(first)) {
+    scanner.at++;
+    if (first === '@') return new AssetPath(scanner.textUpTo('@'));
+    if (first === '<') return new PrimPath(scanner.textUpTo('>'));
+    if (first === '{') return parseDictionary(scanner, depth);
+    return parseList(scanner, first === '(' ? ')' : ']', depth);
+  }
   const word = scanner.word();
   const literal = LITERALS.get(word);
   if (literal !== undefined) return literal;
@@ -80,25 +84,32 @@ export function parseMetadata(scanner: Scanner): UsdFields {
   return fields;
 }
 
-function* parseTypedArray(scanner: Scanner, type: string): Task<UsdValue> {
-  const start = scanner.at;
-  const end = scanner.skipPast(']');
-  const Kind = type === 'int' ? Int32Array : Float32Array;
-  const values = yield* parseNumbers(scanner.bytes, start, end, Kind);
-  return values ?? scanner.fail(`an array holds something that is not a finite ${type}`);
+/** A property whose value, an array of numbers, is still to be read. */
+interface OpenArray {
+  readonly name: string;
+  readonly type: string;
 }
 
-function* parseProperty(scanner: Scanner, firstWord: string, prim: Prim): Task<void> {
+function* finishArray(scanner: Scanner, { name, type }: OpenArray, prim: Prim): Task<void> {
+  const values = yield* parseNumbers(scanner, type === 'int' ? Int32Array : Float32Array);
+  if (!values) scanner.fail(`an array holds something that is not a finite ${type}`);
+  prim.properties.set(name, values);
+  parseMetadata(scanner);
+}
+
+/** Stops at an array of numbers, as only those take long enough to be worth a task. */
+function parseProperty(scanner: Scanner, firstWord: string, prim: Prim): OpenArray | null {
   const type = afterQualifiers(scanner, firstWord);
   const isTyped = acceptArrayMark(scanner) && (type === 'int' || FLOAT_TYPES.has(type));
   const name = scanner.word();
   if (scanner.accept('=')) {
-    const value =
-      isTyped && scanner.accept('[') ? yield* parseTypedArray(scanner, type) : parseValue(scanner);
+    if (isTyped && scanner.accept('[')) return { name, type };
+    const value = parseValue(scanner);
     // OpenUSD's own tools write booleans as 0 and 1.
     prim.properties.set(name, type === 'bool' && typeof value === 'number' ? value !== 0 : value);
   }
-  parseMetadata(scanner);
+  if (scanner.peek() === '(') parseMetadata(scanner);
+  return null;
 }
 
 function openPrim(scanner: Scanner, parent: Prim): Prim {
@@ -134,7 +145,8 @@ export function* parsePrims(scanner: Scanner, firstOnly = false): Task<Prim[]> {
       if (open.length > MAX_PRIM_DEPTH) scanner.fail(`objects are nested over ${MAX_NESTING} deep`);
       open.push(openPrim(scanner, prim));
     } else {
-      yield* parseProperty(scanner, word, prim);
+      const array = parseProperty(scanner, word, prim);
+      if (array) yield* finishArray(scanner, array, prim);
     }
   }
   return top.children;

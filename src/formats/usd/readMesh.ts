@@ -1,5 +1,6 @@
 import { NO_CREASES, type Creases, type Mesh } from '@/mesh/mesh';
 import { UnreadableFile } from '@/utils/errors';
+import { spreadUvs } from './indexedUvs';
 import type { Prim } from './layer';
 import { morphSchema, validated } from './schemas';
 import { studioDataOf } from './studioData';
@@ -32,12 +33,21 @@ function integers(prim: Prim, name: string, min: number, limit: number): Uint32A
 }
 
 function readPolygonStarts(prim: Prim, cornerCount: number): Uint32Array {
-  const counts = integers(prim, 'faceVertexCounts', 3, Infinity);
+  const counts = integers(prim, 'faceVertexCounts', 3, cornerCount + 1);
   const starts = new Uint32Array(counts.length + 1);
   let total = 0;
   for (let at = 0; at < counts.length; at++) starts[at + 1] = total += counts[at];
   if (total !== cornerCount) throw misfit(prim, 'faceVertexCounts');
   return starts;
+}
+
+function readUvs(prim: Prim, cornerCount: number): Float32Array | null {
+  const name = 'primvars:st:indices';
+  if (!prim.properties.has(name)) return optionalFloats(prim, 'primvars:st', cornerCount * 2);
+  const values = floats(prim, 'primvars:st');
+  const indices = integers(prim, name, 0, values.length >> 1);
+  if (indices.length !== cornerCount) throw misfit(prim, name);
+  return spreadUvs({ values, indices });
 }
 
 function readSlots(prim: Prim, polygonCount: number): Uint16Array {
@@ -68,7 +78,7 @@ export function readMesh(prim: Prim): Mesh {
     positions,
     polygonStarts,
     cornerPoints,
-    cornerUvs: optionalFloats(prim, 'primvars:st', cornerPoints.length * 2),
+    cornerUvs: readUvs(prim, cornerPoints.length),
     cornerNormals: optionalFloats(prim, 'primvars:normals', cornerPoints.length * 3),
     polygonSlots: readSlots(prim, polygonStarts.length - 1),
     creases: readCreases(prim, pointCount),

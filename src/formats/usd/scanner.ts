@@ -6,6 +6,8 @@ const NEWLINE = 10;
 const SPACE = 32;
 const HASH = 35;
 const BACKSLASH = 92;
+const LONGEST_KEPT = 64;
+const KEPT_TEXTS = 4096;
 const IN_WORD = Uint8Array.from({ length: 256 }, (_, code) =>
   Number(/[\w:.+-]/.test(String.fromCharCode(code))),
 );
@@ -14,6 +16,7 @@ const IN_WORD = Uint8Array.from({ length: 256 }, (_, code) =>
 export class Scanner {
   at = 0;
   private readonly decoder = new TextDecoder();
+  private readonly keptTexts = new Array<string>(KEPT_TEXTS).fill('');
 
   constructor(readonly bytes: Bytes) {}
 
@@ -58,24 +61,48 @@ export class Scanner {
     while (IN_WORD[bytes[at]]) at++;
     if (at === start) this.fail('there is an unexpected character');
     this.at = at;
-    return this.decoder.decode(bytes.subarray(start, at));
+    return this.text(start, at);
   }
 
-  /** Moves past the next such character, and gives its place. */
-  skipPast(character: string): number {
-    const end = this.bytes.indexOf(character.charCodeAt(0), this.at);
-    this.at = end < 0 ? this.bytes.length : end + 1;
-    if (end < 0) this.fail(`"${character}" is missing`);
-    return end;
+  /** A file repeats a few dozen words, so short ASCII is remembered rather than decoded again. */
+  private text(start: number, end: number): string {
+    const { bytes } = this;
+    const length = end - start;
+    if (length > LONGEST_KEPT) return this.decode(start, end);
+    const mixed =
+      length * 131 + bytes[start] * 61 + bytes[start + (length >> 1)] * 17 + bytes[end - 1];
+    const slot = mixed & (KEPT_TEXTS - 1);
+    const kept = this.keptTexts[slot];
+    if (kept.length === length) {
+      let same = 0;
+      while (same < length && kept.charCodeAt(same) === bytes[start + same]) same++;
+      if (same === length) return kept;
+    }
+    const codes: number[] = [];
+    for (let at = start; at < end; at++) {
+      if (bytes[at] > 127) return this.decode(start, end);
+      codes.push(bytes[at]);
+    }
+    return (this.keptTexts[slot] = String.fromCharCode.apply(null, codes));
   }
 
+  /** With the mark before it, or the decoder would drop a leading U+FEFF. */
+  private decode(start: number, end: number): string {
+    return this.decoder.decode(this.bytes.subarray(start - 1, end)).slice(1);
+  }
+
+  /** Moves past the next such character, and gives what lay before it. */
   textUpTo(character: string): string {
     const start = this.at;
-    return this.decoder.decode(this.bytes.subarray(start, this.skipPast(character)));
+    const end = this.bytes.indexOf(character.charCodeAt(0), start);
+    this.at = end < 0 ? this.bytes.length : end + 1;
+    if (end < 0) this.fail(`"${character}" is missing`);
+    return this.text(start, end);
   }
 
   atString(): boolean {
-    return this.peek() === '"' || this.peek() === "'";
+    const next = this.peek();
+    return next === '"' || next === "'";
   }
 
   string(): string {
@@ -90,7 +117,6 @@ export class Scanner {
     }
     this.at = at + marks;
     if (at >= bytes.length) this.fail('a string has no end');
-    // Decoded with its opening quote, or the decoder would drop a leading U+FEFF.
-    return unescapeString(this.decoder.decode(bytes.subarray(start, at)).slice(marks));
+    return unescapeString(this.text(start + marks, at));
   }
 }

@@ -46,30 +46,35 @@ export function printStudioData(printer: Printer, data: object, prefix = NAMESPA
   }
 }
 
-class Branch extends Map<string, unknown> {}
+/** Without a prototype, so that no name in a file can reach one. */
+type Branch = Record<string, unknown>;
 
-function plainValue(value: unknown): unknown {
-  if (!(value instanceof Branch)) return value;
-  const entries = Array.from(value, ([key, child]) => [key, plainValue(child)] as const);
-  if (entries.length === 0 || !entries.every(([key]) => ITEM.test(key))) {
-    return Object.fromEntries(entries);
+const isBranch = (value: unknown): value is Branch =>
+  typeof value === 'object' && value !== null && Object.getPrototypeOf(value) === null;
+
+function withLists(branch: Branch): object {
+  const keys = Object.keys(branch);
+  for (const key of keys) {
+    const child = branch[key];
+    if (isBranch(child)) branch[key] = withLists(child);
   }
+  if (keys.length === 0 || !keys.every(key => ITEM.test(key))) return branch;
   const place = (key: string) => Number(ITEM.exec(key)?.[1]);
-  return entries.sort(([a], [b]) => place(a) - place(b)).map(([, child]) => child);
+  return keys.sort((a, b) => place(a) - place(b)).map(key => branch[key]);
 }
 
 /** A prim's data as nested objects, not yet validated. */
 export function studioDataOf(prim: Prim): object {
-  const root = new Branch();
-  for (const [name, value] of prim.properties) {
+  const root: Branch = Object.create(null);
+  prim.properties.forEach((value, name) => {
     const keys = name.split(':');
-    if (keys[0] !== NAMESPACE || keys.length > MAX_FIELD_DEPTH) continue;
+    if (keys[0] !== NAMESPACE || keys.length > MAX_FIELD_DEPTH) return;
     let branch = root;
     for (let level = 1; level < keys.length - 1; level++) {
-      if (!(branch.get(keys[level]) instanceof Branch)) branch.set(keys[level], new Branch());
-      branch = branch.get(keys[level]) as Branch;
+      if (!isBranch(branch[keys[level]])) branch[keys[level]] = Object.create(null);
+      branch = branch[keys[level]] as Branch;
     }
-    branch.set(keys[keys.length - 1], value);
-  }
-  return plainValue(root) as object;
+    branch[keys[keys.length - 1]] = value;
+  });
+  return withLists(root);
 }

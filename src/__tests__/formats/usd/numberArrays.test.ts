@@ -5,7 +5,7 @@ import { runToEnd } from '@/utils/task';
 const print = (values: Float32Array | Uint32Array, width: 1 | 2 | 3 = 1) =>
   Buffer.concat(runToEnd(printNumbers(values, width))).toString();
 const parse = (text: string, Kind: typeof Float32Array | typeof Int32Array = Float32Array) =>
-  runToEnd(parseNumbers(new TextEncoder().encode(`[${text}]`), 1, text.length + 1, Kind));
+  runToEnd(parseNumbers({ bytes: new TextEncoder().encode(`[${text}]`), at: 1 }, Kind));
 
 test('numbers are printed as a person would write them', () => {
   expect(print(Float32Array.of(0.1, -0, 1, -2.5, 0.002, 1234.5), 3)).toBe(
@@ -44,4 +44,9 @@ test.each(['nan', 'inf', '1e39', '-', '1..2', '1-2', 'x'])('%s is refused', text
 
 test.each(['1.5', '4294967296'])('%s is not an index', text => {
   expect(parse(text, Int32Array)).toBeNull();
+});
+
+test.each([0, 6143, 6144, 6145, 12288])('%i indices are read whole, across steps', length => {
+  const values = Int32Array.from({ length }, (_, at) => at - 1);
+  expect(parse(values.join(', '), Int32Array)).toEqual(values);
 });
