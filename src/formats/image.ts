@@ -4,6 +4,8 @@ import type { Bytes, EncodedImage, ImageFormat } from '@/types/image';
 import { UnreadableFile } from '@/utils/errors';
 
 const RADIANCE_HEADER_BYTES = 8192;
+const PNG_COLOUR_TYPE = 25;
+const PNG_ALPHA_BIT = 4;
 const JPEG_START_OF_SCAN = 0xda;
 const JPEG_EXIF = 0xe1;
 const JPEG_COMMENT = 0xfe;
@@ -74,6 +76,10 @@ export function identifyImage(bytes: Bytes): EncodedImage {
     throw new UnreadableFile(`the image is more than ${MAX_IMAGE_SIDE} pixels on a side.`);
   }
   return { kind: 'encoded', format: reader.format, bytes, width: size.width, height: size.height };
+}
+
+export function hasAlphaChannel({ format, bytes }: EncodedImage): boolean {
+  return format === 'png' && (bytes[PNG_COLOUR_TYPE] & PNG_ALPHA_BIT) !== 0;
 }
 
 /** For a decoder that cannot be told to ignore orientation: EXIF data becomes a comment. */

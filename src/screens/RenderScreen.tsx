@@ -53,5 +53,5 @@ export function RenderScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row', gap: space.sm },
-  action: { flexGrow: 1 },
+  action: { flex: 1 },
 });

@@ -48,7 +48,7 @@ export function RenderPreview(): ReactElement {
         <EmptyState
           icon={Aperture}
           title="Ready to render"
-          message="The shot is path-traced from the scene’s camera, and clears with every sample."
+          message="The shot is path-traced from the scene’s camera, and gets less grainy with every sample."
         />
       ) : (
         <EmptyState failed icon={CircleAlert} title="Render failed" message={failure} />

@@ -3,7 +3,7 @@ import type { EmissiveStrength, IOR, Transform, Transmission } from '@gltf-trans
 import { createMaterial, PLAIN_MATERIAL } from '@/document/create';
 import { RANGES } from '@/document/limits';
 import type { Material } from '@/document/model';
-import { identifyImage } from '@/formats/image';
+import { hasAlphaChannel, identifyImage } from '@/formats/image';
 import type { Rgb, Vec2 } from '@/types/geometry';
 import type { EncodedImage } from '@/types/image';
 import { UnreadableFile } from '@/utils/errors';
@@ -107,10 +107,14 @@ export function materialReader(leftOut: LeftOut): (source: GltfMaterial) => Mate
       source.getMetallicRoughnessTexture(),
       source.getMetallicRoughnessTextureInfo(),
     );
+    const color = mapOf(source.getBaseColorTexture(), source.getBaseColorTextureInfo());
+    if (color && hasAlphaChannel(color) && source.getAlphaMode() === 'OPAQUE') {
+      leftOut.add('forced opacity (any clear parts of a colour texture show through)');
+    }
     return createMaterial({
       ...valuesOf(source),
       maps: {
-        color: mapOf(source.getBaseColorTexture(), source.getBaseColorTextureInfo()),
+        color,
         metallic: packed,
         roughness: packed,
         emission: mapOf(source.getEmissiveTexture(), source.getEmissiveTextureInfo()),
