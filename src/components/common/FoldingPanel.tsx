@@ -17,11 +17,19 @@ interface Props {
   initiallyFolded?: boolean;
   /** Stays in view under the scrolling content, as for Apply and Cancel. */
   footer?: ReactNode;
+  /** Beside the title while the panel is open. */
+  tabs?: ReactNode;
   children: ReactNode;
 }
 
 /** The `panel` of an EditorLayout. Its content scrolls. */
-export function FoldingPanel({ title, initiallyFolded, footer, children }: Props): ReactElement {
+export function FoldingPanel({
+  title,
+  initiallyFolded,
+  footer,
+  tabs,
+  children,
+}: Props): ReactElement {
   const palette = usePalette();
   const wide = useIsWide();
   const { height } = useWindowDimensions();
@@ -42,18 +50,21 @@ export function FoldingPanel({ title, initiallyFolded, footer, children }: Props
   const Glyph = wide ? PanelRightClose : Chevron;
   return (
     <View testID="panel" style={[wide ? styles.docked : styles.below, surface]}>
-      <Pressable
-        role="button"
-        aria-label={toggleLabel}
-        aria-expanded={!folded}
-        onPress={toggle}
-        style={({ pressed }) => [styles.header, pressed && { backgroundColor: palette.pressed }]}
-      >
-        <Label variant="strong" numberOfLines={1} style={styles.title}>
-          {title}
-        </Label>
-        <Glyph size={20} color={palette.muted} />
-      </Pressable>
+      <View style={styles.top}>
+        {!folded && !!tabs && <View style={styles.tabs}>{tabs}</View>}
+        <Pressable
+          role="button"
+          aria-label={toggleLabel}
+          aria-expanded={!folded}
+          onPress={toggle}
+          style={({ pressed }) => [styles.header, pressed && { backgroundColor: palette.pressed }]}
+        >
+          <Label variant="strong" numberOfLines={1} style={styles.title}>
+            {title}
+          </Label>
+          <Glyph size={20} color={palette.muted} />
+        </Pressable>
+      </View>
       {!folded && (
         <ScrollView
           keyboardShouldPersistTaps="handled"
@@ -72,7 +83,10 @@ const styles = StyleSheet.create({
   below: { flexShrink: 1, borderTopWidth: 1 },
   docked: { width: 320, borderLeftWidth: 1 },
   rail: { padding: space.xs, borderLeftWidth: 1 },
+  top: { flexDirection: 'row' },
+  tabs: { paddingLeft: space.lg },
   header: {
+    flex: 1,
     minHeight: TOUCH_TARGET,
     flexDirection: 'row',
     alignItems: 'center',

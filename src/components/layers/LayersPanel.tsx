@@ -1,13 +1,14 @@
 import Group from 'lucide-react-native/icons/group';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Ungroup from 'lucide-react-native/icons/ungroup';
-import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ComponentRef, type ReactElement, useEffect, useRef, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Label } from '@/components/common/Label';
 import { Pill } from '@/components/common/Pill';
 import type { SceneNode } from '@/document/model';
 import { editor } from '@/stores/editorStore';
-import { space } from '@/theme';
+import { space, TOUCH_TARGET } from '@/theme';
+import { clamp } from '@/utils/math';
 import { LayerMenu } from './LayerMenu';
 import { LayerRow } from './LayerRow';
 import { type Drop, dropAt } from './layerRows';
@@ -16,7 +17,8 @@ import { useLayers } from './useLayers';
 // An import can hold thousands of nodes, and a virtual list cannot sit in the panel's scroll view.
 const PAGE = 50;
 
-export function LayersPanel(): ReactElement {
+/** Part of a row should show, as the sign that the list scrolls. */
+export function LayersPanel({ visibleRows }: { visibleRows: number }): ReactElement {
   const layers = useLayers();
   const { rows, selected } = layers;
   const [several, setSeveral] = useState(false);
@@ -30,6 +32,17 @@ export function LayersPanel(): ReactElement {
   const shown = rows.slice(first, pageStart + PAGE + extraRows.below);
   const showMore = (side: keyof typeof extraRows): void =>
     setExtraRows({ ...extraRows, [side]: extraRows[side] + PAGE });
+
+  const list = useRef<ComponentRef<typeof ScrollView>>(null);
+  const scrolled = useRef(0);
+  const height = visibleRows * TOUCH_TARGET;
+  const selectedTop = (selectedRow - first + Number(first > 0)) * TOUCH_TARGET;
+  const selectedId = selected[0]?.id;
+  useEffect(() => {
+    if (selectedId === undefined) return;
+    const y = clamp(scrolled.current, selectedTop + TOUCH_TARGET - height, selectedTop);
+    list.current?.scrollTo({ y, animated: false });
+  }, [selectedId, selectedTop, height]);
 
   return (
     <View testID="layers">
@@ -46,35 +59,43 @@ export function LayersPanel(): ReactElement {
         )}
       </View>
       {rows.length === 0 && <Label tone="muted">Nothing here yet. Press Add for a shape.</Label>}
-      {first > 0 && <Pill label="Show earlier" onPress={() => showMore('above')} />}
-      {shown.map((entry, row) => {
-        const { id } = entry.node;
-        const dropFor = (place: number): Drop | null =>
-          dropAt(editor.committed(), shown, id, row + place);
-        return (
-          <LayerRow
-            key={id}
-            {...entry}
-            selected={selected.includes(entry.node)}
-            dropSide={drop?.row === row ? drop.side : null}
-            onSelect={() => layers.select(id, several)}
-            onMenu={() => setMenuNode(entry.node)}
-            onFold={() => layers.toggleFold(id)}
-            onDrag={place => {
-              const next = dropFor(place);
-              if (next?.row !== drop?.row || next?.side !== drop?.side) setDrop(next);
-            }}
-            onDrop={place => {
-              const landing = place === null ? null : dropFor(place);
-              setDrop(null);
-              if (landing) layers.move(id, landing.parentId, landing.beforeId);
-            }}
-          />
-        );
-      })}
-      {first + shown.length < rows.length && (
-        <Pill label="Show more" onPress={() => showMore('below')} />
-      )}
+      <ScrollView
+        ref={list}
+        nestedScrollEnabled
+        scrollEventThrottle={50}
+        onScroll={({ nativeEvent }) => (scrolled.current = nativeEvent.contentOffset.y)}
+        style={{ maxHeight: height }}
+      >
+        {first > 0 && <Pill label="Show earlier" onPress={() => showMore('above')} />}
+        {shown.map((entry, row) => {
+          const { id } = entry.node;
+          const dropFor = (place: number): Drop | null =>
+            dropAt(editor.committed(), shown, id, row + place);
+          return (
+            <LayerRow
+              key={id}
+              {...entry}
+              selected={selected.includes(entry.node)}
+              dropSide={drop?.row === row ? drop.side : null}
+              onSelect={() => layers.select(id, several)}
+              onMenu={() => setMenuNode(entry.node)}
+              onFold={() => layers.toggleFold(id)}
+              onDrag={place => {
+                const next = dropFor(place);
+                if (next?.row !== drop?.row || next?.side !== drop?.side) setDrop(next);
+              }}
+              onDrop={place => {
+                const landing = place === null ? null : dropFor(place);
+                setDrop(null);
+                if (landing) layers.move(id, landing.parentId, landing.beforeId);
+              }}
+            />
+          );
+        })}
+        {first + shown.length < rows.length && (
+          <Pill label="Show more" onPress={() => showMore('below')} />
+        )}
+      </ScrollView>
       {menuNode && (
         <LayerMenu
           node={menuNode}

@@ -3,7 +3,7 @@ import Layers from 'lucide-react-native/icons/layers';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Banner } from '@/components/common/Banner';
 import { FoldingPanel } from '@/components/common/FoldingPanel';
 import { Label } from '@/components/common/Label';
@@ -12,7 +12,7 @@ import { PillRow } from '@/components/common/PillRow';
 import { LayersPanel } from '@/components/layers/LayersPanel';
 import type { SceneNode } from '@/document/model';
 import { useIsWide } from '@/hooks/useIsWide';
-import { space, TOUCH_TARGET, usePalette } from '@/theme';
+import { space, usePalette } from '@/theme';
 import { CameraFields } from './CameraFields';
 import { LightFields } from './LightFields';
 import { deleteNode, duplicateNode } from './sceneActions';
@@ -64,17 +64,18 @@ export function ScenePanel({ selected, locked }: Props): ReactElement {
   );
   if (!wide) {
     return (
-      <FoldingPanel title={selected?.name ?? 'Scene'} initiallyFolded>
-        <PillRow options={TABS} value={tab} onChange={setTab} />
-        {tab === 'layers' ? <LayersPanel /> : properties}
+      <FoldingPanel
+        title={selected?.name ?? 'Scene'}
+        initiallyFolded
+        tabs={<PillRow options={TABS} value={tab} onChange={setTab} />}
+      >
+        {tab === 'layers' ? <LayersPanel visibleRows={4.4} /> : properties}
       </FoldingPanel>
     );
   }
   return (
     <FoldingPanel title="Layers">
-      <ScrollView nestedScrollEnabled style={styles.list}>
-        <LayersPanel />
-      </ScrollView>
+      <LayersPanel visibleRows={6.5} />
       <Label
         variant="strong"
         role="heading"
@@ -88,8 +89,6 @@ export function ScenePanel({ selected, locked }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  // Half a row shows that the list scrolls.
-  list: { maxHeight: 7.5 * TOUCH_TARGET },
   heading: { paddingTop: space.md, borderTopWidth: 1 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
 });
