@@ -6,6 +6,7 @@ import {
   decodePicture,
   enter,
   expect,
+  goBack,
   keepScreenshot,
   newProject,
   pictureOf,
@@ -78,4 +79,11 @@ test('a render pauses in the background, resumes with its samples and stops', as
   await press(page, 'Stop');
   await expect(state(page)).toHaveText('Stopped');
   await expect(button(page, 'Save')).toBeEnabled();
+
+  await goBack(page);
+  await press(page, 'Cancel');
+  await expect(button(page, 'Save')).toBeEnabled();
+  await goBack(page);
+  await press(page, 'Discard');
+  await expect(button(page, 'Paint')).toBeVisible();
 });

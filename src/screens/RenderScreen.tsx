@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '@/components/common/ActionButton';
 import { EditorLayout } from '@/components/common/EditorLayout';
 import { FoldingPanel } from '@/components/common/FoldingPanel';
+import { LeaveGuard } from '@/components/render/LeaveGuard';
 import { RenderOptions } from '@/components/render/RenderOptions';
 import { RenderPreview } from '@/components/render/RenderPreview';
 import { RenderStatus } from '@/components/render/RenderStatus';
@@ -47,6 +48,7 @@ export function RenderScreen(): ReactElement {
     <EditorLayout panel={panel}>
       <RenderPreview />
       <RenderStatus />
+      <LeaveGuard />
     </EditorLayout>
   );
 }

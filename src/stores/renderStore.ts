@@ -36,6 +36,7 @@ interface JobStatus {
   readonly paused: boolean;
   readonly failure: string | null;
   readonly image: RenderedImage | null;
+  readonly saved: boolean;
 }
 
 const IDLE: JobStatus = {
@@ -48,6 +49,7 @@ const IDLE: JobStatus = {
   paused: false,
   failure: null,
   image: null,
+  saved: false,
 };
 
 export const useRender = create<JobStatus & { readonly settings: RenderSettings }>(() => ({
@@ -145,6 +147,8 @@ export const rendering = {
   async save(projectName: string): Promise<SaveOutcome> {
     const { image, settings } = useRender.getState();
     if (!image) throw new Refusal('There is no finished render to save.');
-    return saveRenderFiles(image, projectName, settings.hdr);
+    const outcome = await saveRenderFiles(image, projectName, settings.hdr);
+    if (useRender.getState().image === image) useRender.setState({ saved: true });
+    return outcome;
   },
 };
