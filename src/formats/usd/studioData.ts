@@ -11,6 +11,7 @@ export const FORMAT_VERSION = 1;
 export const VERSION_KEY = 'studioFormatVersion';
 export const NAMESPACE = 'studio';
 
+const PREFIX = `${NAMESPACE}:`;
 const ITEM = /^item(\d+)$/;
 const MAX_FIELD_DEPTH = 8;
 
@@ -67,8 +68,9 @@ function withLists(branch: Branch): object {
 export function studioDataOf(prim: Prim): object {
   const root: Branch = Object.create(null);
   prim.properties.forEach((value, name) => {
+    if (!name.startsWith(PREFIX)) return;
     const keys = name.split(':');
-    if (keys[0] !== NAMESPACE || keys.length > MAX_FIELD_DEPTH) return;
+    if (keys.length > MAX_FIELD_DEPTH) return;
     let branch = root;
     for (let level = 1; level < keys.length - 1; level++) {
       if (!isBranch(branch[keys[level]])) branch[keys[level]] = Object.create(null);

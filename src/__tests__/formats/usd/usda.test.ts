@@ -68,6 +68,27 @@ test('any name survives', async () => {
   await fc.assert(fc.asyncProperty(fc.string({ unit }), survives), { seed: 1, numRuns: 200 });
 });
 
+test('a repeated UV is written once, and UVs load back with or without indices', async () => {
+  const uvs = [0, 0, 1, 0, 1, 1, -0, 0, 1, 1, 1, 0];
+  const mesh = meshFromPolygons(
+    new Float32Array(12),
+    [
+      [0, 1, 2],
+      [0, 2, 3],
+    ],
+    uvs,
+  );
+  const doc = addNode(createEmptyDocument('A'), createMeshNode('B', mesh));
+  const text = textOf(doc);
+  expect(text).toContain('primvars:st = [(0, 0), (1, 0), (1, 1), (-0, 0)]');
+  expect(text).toContain('primvars:st:indices = [0, 1, 2, 3, 2, 1]\n');
+  expect(textOf(doc)).toBe(text);
+  expect((await read(text)).doc).toEqual(doc);
+  const plain = text.replace('(-0, 0)', '(-0, 0), (1, 1), (1, 0)').replace(/.*st:indices.*/, '');
+  expect((await read(plain)).doc).toEqual(doc);
+  await expect(read(text.replace('3, 2, 1]', '4, 2, 1]'))).rejects.toThrow('primvars:st:indices');
+});
+
 test('an unchanged mesh is not printed again', () => {
   const doc = withMesh([0, 0, 0, 7, 0, 0, 0, 7, 0]);
   const points = (of: StudioDocument) =>
