@@ -54,7 +54,7 @@ fn meetTriangle(ray: Ray, corners: vec3u) -> vec3f {
   return vec3f(found.xy, select(FAR, found.z, inside));
 }
 
-// Lanes descend together until each holds a leaf (Aila and Laine 2009, "while-while").
+// One node a turn, so a lane with a leaf never waits for the rest (Aila and Laine 2009, "if-if").
 fn traverse(ray: Ray, limit: f32, anyHit: bool, seed: u32) -> Hit {
   var hit = Hit(limit, NONE, 0u, vec2f(0.0));
   var instance = select(0u, NONE, HAS_INSTANCES);
@@ -66,7 +66,7 @@ fn traverse(ray: Ray, limit: f32, anyHit: bool, seed: u32) -> Hit {
   stack[0] = NONE;
   var top = 0u;
   loop {
-    while (link < LEAF) {
+    if (link < LEAF) {
       let left = nodes[walk.firstNode + link];
       let right = nodes[walk.firstNode + link + 1u];
       let toLeft = distanceToBox(left.xyz, walk, hit.distance);
@@ -81,6 +81,7 @@ fn traverse(ray: Ray, limit: f32, anyHit: bool, seed: u32) -> Hit {
         top--;
       }
     }
+    if (link < LEAF) { continue; }
     if (link == NONE) {
       if (!HAS_INSTANCES || instance == NONE) { break; }
       instance = NONE;
