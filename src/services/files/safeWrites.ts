@@ -17,6 +17,14 @@ export async function recoverFile(files: FileSystem, path: string): Promise<void
   }
 }
 
+/** Clears what a replacement that was cut short left beside the file. */
+export async function removeLeftovers(files: FileSystem, path: string): Promise<void> {
+  await recoverFile(files, path);
+  for (const leftover of [incomingPath(path), asidePath(path)]) {
+    if (await files.exists(leftover)) await files.remove(leftover);
+  }
+}
+
 /** All or nothing. iOS refuses a move onto a file, so the old one steps aside first. */
 export async function replaceFile(
   files: FileSystem,

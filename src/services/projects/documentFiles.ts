@@ -14,7 +14,12 @@ export const TEXTURES = 'textures';
 const CONTENT_NAME = new RegExp(`^${TEXTURES}/([0-9a-f]{64}\\.\\w+)$`);
 
 export interface DocumentFiles {
-  load(path: string, control?: TaskControl): Promise<ReadResult>;
+  /** `onTexture` hears the path of each texture that the file names, readable or not. */
+  load(
+    path: string,
+    control?: TaskControl,
+    onTexture?: (path: string) => void,
+  ): Promise<ReadResult>;
   /** Gives the names of the files in the textures folder that the saved document uses. */
   save(path: string, doc: StudioDocument, control?: TaskControl): Promise<string[]>;
 }
@@ -45,8 +50,13 @@ export function createDocumentFiles(files: FileSystem, codec: ImageCodec): Docum
   }
 
   return {
-    load: async (path, control) =>
-      readUsda(await files.read(path), texture => readTexture(folderOf(path), texture), control),
+    async load(path, control, onTexture) {
+      const read = (texture: string): Promise<Bytes | null> => {
+        onTexture?.(texture);
+        return readTexture(folderOf(path), texture);
+      };
+      return readUsda(await files.read(path), read, control);
+    },
 
     async save(path, doc, control = {}) {
       const names = new Map<MapImage, string>();

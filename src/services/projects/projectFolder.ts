@@ -3,7 +3,13 @@ import type { Project, ReadResult, StudioDocument } from '@/document/model';
 import { readProjectRecord } from '@/formats/usd/readUsda';
 import { projectSchema } from '@/formats/usd/schemas';
 import type { FileSystem } from '@/services/files/fileSystem';
-import { bestEffort, recoverFile, removeAllBut, writeByContent } from '@/services/files/safeWrites';
+import {
+  bestEffort,
+  recoverFile,
+  removeAllBut,
+  removeLeftovers,
+  writeByContent,
+} from '@/services/files/safeWrites';
 import type { Bytes } from '@/types/image';
 import { Refusal, UnreadableFile } from '@/utils/errors';
 import type { Id } from '@/utils/ids';
@@ -34,6 +40,7 @@ export class ProjectFolder {
   private readonly path: string;
   private readonly scene: string;
   private readonly index: string;
+  private readonly textures: string;
   private readonly thumbnails: string;
 
   constructor(
@@ -45,12 +52,16 @@ export class ProjectFolder {
     this.path = `${PROJECTS}/${id}`;
     this.scene = `${this.path}/scene.usda`;
     this.index = `${this.path}/index.json`;
+    this.textures = `${this.path}/${TEXTURES}`;
     this.thumbnails = `${this.path}/thumbnail`;
   }
 
-  /** Null for a folder whose first save never finished. */
+  /** Null for a folder whose first save never finished, which is cleared away. */
   async entry(): Promise<LibraryEntry | null> {
-    if (!(await this.hasScene())) return null;
+    if (!(await this.hasScene())) {
+      await bestEffort(this.delete());
+      return null;
+    }
     const record =
       (await readJson(this.files, this.index, projectSchema)) ?? (await this.reindex());
     const thumbnail = await this.thumbnailPath();
@@ -60,20 +71,26 @@ export class ProjectFolder {
 
   async load(control?: TaskControl): Promise<ReadResult> {
     if (!(await this.hasScene())) throw new UnreadableFile('the project is no longer there.');
-    const { doc, notices } = await this.documents.load(this.scene, control);
+    const named: string[] = [];
+    const { doc, notices } = await this.documents.load(this.scene, control, path => {
+      const [folder, name] = path.split('/');
+      if (folder === TEXTURES) named.push(name);
+    });
+    await bestEffort(this.removeStrays(named));
     return { doc: { ...doc, project: { ...doc.project, id: this.id } }, notices };
   }
 
   async save(doc: StudioDocument, control?: TaskControl): Promise<void> {
     const isNew = !(await this.files.exists(this.path));
+    const texturesBefore = await this.files.list(this.textures);
     try {
       // The record goes first, so that a kill at any step leaves it missing and never stale.
       await this.files.remove(this.index);
       const textures = await this.documents.save(this.scene, doc, control);
       // The undo history holds its images in memory, so only the saved file needs any on disk.
-      await bestEffort(removeAllBut(this.files, `${this.path}/${TEXTURES}`, textures));
+      await bestEffort(removeAllBut(this.files, this.textures, textures));
     } catch (error) {
-      if (isNew) await bestEffort(this.files.remove(this.path));
+      await bestEffort(isNew ? this.delete() : this.removeStrays(texturesBefore));
       throw error;
     }
     await this.writeIndex(doc.project);
@@ -104,7 +121,14 @@ export class ProjectFolder {
     return name ? `${this.thumbnails}/${name}` : null;
   }
 
+  private async removeStrays(keptTextures: readonly string[]): Promise<void> {
+    await removeAllBut(this.files, this.textures, keptTextures);
+    await removeLeftovers(this.files, this.scene);
+  }
+
   private async reindex(): Promise<Project> {
+    // No record means that a save was cut short, and only a whole load can tell what it left.
+    await bestEffort(this.load());
     const project = readProjectRecord(await this.files.read(this.scene));
     await this.writeIndex(project);
     return project;
