@@ -1,9 +1,7 @@
 import type { Vec3 } from '@/types/geometry';
-import { runToEnd } from '@/utils/task';
-import { BOX_SIZE, triangleBoxes } from './bvh/boxes';
-import { buildBvh } from './bvh/buildBvh';
+import { BOX_SIZE } from './bvh/boxes';
 import type { Mesh } from './mesh';
-import { triangulate } from './triangulate';
+import { buildSearchTree } from './searchTree';
 
 const LEAF_SIZE = 4;
 
@@ -33,9 +31,8 @@ function along(p: Float32Array, a: number, b: number, to: ArrayLike<number>, at:
 /** Gives a search for the nearest place on a mesh that has at least one polygon. */
 export function nearestPointFinder(mesh: Mesh): (point: Vec3) => NearestPoint {
   const p = mesh.positions;
-  const { corners, polygons } = triangulate(mesh);
-  const points = corners.map(corner => mesh.cornerPoints[corner]);
-  const { boxes, firsts, counts, order } = runToEnd(buildBvh(triangleBoxes(p, points), LEAF_SIZE));
+  const { points, polygons, bvh } = buildSearchTree(mesh, LEAF_SIZE);
+  const { boxes, firsts, counts, order } = bvh;
 
   let query: Vec3;
   let best: NearestPoint;

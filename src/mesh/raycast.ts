@@ -1,9 +1,8 @@
 import type { Ray } from '@/types/geometry';
 import { memoByIdentity } from '@/utils/memo';
-import { runToEnd } from '@/utils/task';
-import { BOX_SIZE, triangleBoxes } from './bvh/boxes';
-import { buildBvh } from './bvh/buildBvh';
+import { BOX_SIZE } from './bvh/boxes';
 import type { Mesh } from './mesh';
+import { buildSearchTree } from './searchTree';
 import { triangulate } from './triangulate';
 
 export interface MeshHit {
@@ -17,12 +16,7 @@ const LEAF_SIZE = 512;
 // Closes the cracks that rounding opens along shared edges.
 const EDGE_TOLERANCE = 1e-9;
 
-const searchTreeOf = memoByIdentity((mesh: Mesh) => {
-  const { corners, polygons } = triangulate(mesh);
-  const points = corners.map(corner => mesh.cornerPoints[corner]);
-  const bvh = runToEnd(buildBvh(triangleBoxes(mesh.positions, points), LEAF_SIZE));
-  return { points, polygons, bvh };
-});
+const searchTreeOf = memoByIdentity((mesh: Mesh) => buildSearchTree(mesh, LEAF_SIZE));
 
 function reachesBox(boxes: Float32Array, box: number, ray: Ray, limit: number): boolean {
   let near = 0;
