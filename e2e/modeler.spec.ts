@@ -66,7 +66,13 @@ test('says why a tool will not run, and runs it once it can', async ({ page, tou
 test('boxes what is in sight, and moves the selection by its gizmo', async ({ page, touch }) => {
   const view = viewport(page);
   await press(page, 'Point', 'Box');
-  await touch.drag(await pointIn(view, 0.02, 0.98), await pointIn(view, 0.98, 0.02));
+  await touch.send('touchStart', [await pointIn(view, 0.02, 0.98)]);
+  await touch.send('touchMove', [await pointIn(view)]);
+  await touch.send('touchMove', [await pointIn(view, 0.95, 0.1)]);
+  // The finger rests before it lifts: after a flick, Chromium spends the next tap on stopping it.
+  await page.waitForTimeout(200);
+  await keepScreenshot(page, 'modeler-box');
+  await touch.send('touchEnd', []);
   await shows(page, '7 selected');
   await press(page, 'Edge');
   await shows(page, '9 selected');

@@ -1,5 +1,6 @@
 import Box from 'lucide-react-native/icons/box';
 import { useLayoutEffect, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '@/components/common/EmptyState';
 import { HistoryActions } from '@/components/common/HistoryActions';
 import { Pill } from '@/components/common/Pill';
@@ -7,6 +8,7 @@ import { MeshEditor } from '@/components/modeler/MeshEditor';
 import { meshNode } from '@/document/edit';
 import type { ScreenProps } from '@/navigation/routes';
 import { editor, useDoc } from '@/stores/editorStore';
+import { space } from '@/theme';
 
 export function ModelerScreen({ navigation, route }: ScreenProps<'Modeler'>): ReactElement {
   const node = meshNode(useDoc(), route.params.nodeId);
@@ -20,7 +22,9 @@ export function ModelerScreen({ navigation, route }: ScreenProps<'Modeler'>): Re
     };
     const headerRight = () => (
       <HistoryActions>
-        <Pill label="Done" selected onPress={finish} />
+        <View style={styles.done}>
+          <Pill label="Done" selected onPress={finish} />
+        </View>
       </HistoryActions>
     );
     navigation.setOptions({ title, headerRight });
@@ -35,3 +39,5 @@ export function ModelerScreen({ navigation, route }: ScreenProps<'Modeler'>): Re
     />
   );
 }
+
+const styles = StyleSheet.create({ done: { marginHorizontal: space.sm } });

@@ -18,7 +18,8 @@ function placeOf({ from, to }: ScreenBox): ViewStyle {
   };
 }
 
-function selectionNote({ selection, boxing }: Modeler): string {
+function selectionNote({ selection, boxing, showsPreview }: Modeler): string {
+  if (showsPreview) return 'Preview';
   if (selection.indices.length > 0) return `${selection.indices.length.toLocaleString()} selected`;
   return `${boxing ? 'Drag around' : 'Tap'} ${selection.mode}s to select`;
 }

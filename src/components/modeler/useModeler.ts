@@ -17,6 +17,7 @@ export interface Modeler {
   /** On the mesh as it was before the open tool, if there is one. */
   readonly selection: ElementSelection;
   readonly session: ToolSession;
+  readonly showsPreview: boolean;
   readonly boxing: boolean;
   readonly box: ScreenBox | null;
   readonly boxSearch: SlicedWork;
@@ -65,6 +66,7 @@ export function useModeler(node: MeshNode): Modeler {
     },
     selection,
     session,
+    showsPreview,
     boxing,
     box: picking.box,
     boxSearch,

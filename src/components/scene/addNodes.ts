@@ -32,7 +32,7 @@ export const LIGHT_NAMES: Record<LightType, string> = {
 };
 
 const LARGEST_SHARE_OF_VIEW = 0.7;
-const LIGHT_SHARE_OF_VIEW = 0.5;
+const LIGHT_SHARE_OF_VIEW = 0.45;
 const LIGHT_DIRECTION: Vec3 = asVec3(vec3.normalize([-0.2, -1, -0.35]));
 /** How far from a surface the default intensities are meant to shine. */
 const USUAL_LIGHT_DISTANCE = 2.5;
