@@ -1,6 +1,6 @@
 import { defineConfig } from '@playwright/test';
 
-// Each port has a build and results of its own. Vite serves one preview a checkout at a time.
+// Each port has a build and results of its own.
 const port = Number(process.env.E2E_PORT ?? 4190);
 const folder = `${__dirname}/.out/e2e-${port}`;
 const vite = `--config web/vite.config.mts --logLevel error --outDir "${folder}/web"`;

@@ -106,4 +106,16 @@ test('an imported model takes paint over its texture', async ({ page, touch }) =
   await expect(button(page, 'Undo')).toBeEnabled();
   await expect.poll(() => shown(page, isRed)).toBeGreaterThan(unpainted + 1000);
   await keepScreenshot(page, 'paint-truck');
+
+  await goBack(page);
+  await press(page, 'Render', '256 × 256');
+  await enter(page, 'Samples', 8);
+  await press(page, 'Start render');
+  await expect(page.getByTestId('render-state')).toHaveText('Complete', { timeout: 120_000 });
+  const rendered = async (matches: PixelTest) =>
+    countPixels(await pictureOf(page.getByTestId('render-preview')), matches);
+  const isLogoBlue: PixelTest = (red, green, blue) => blue > red + 50 && green > red + 20;
+  await expect.poll(() => rendered(isRed)).toBeGreaterThan(300);
+  expect(await rendered(isLogoBlue)).toBeGreaterThan(200);
+  await keepScreenshot(page, 'render-truck');
 });

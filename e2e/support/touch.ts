@@ -43,6 +43,8 @@ export class Touch {
     const at = (share: number) => fingers.map(([from, to]) => between(from, to, share));
     await this.send('touchStart', at(0));
     for (let step = 1; step <= steps; step++) await this.send('touchMove', at(step / steps));
+    // The fingers rest before they lift: after a flick, Chromium spends the next tap on stopping it.
+    await new Promise(resolve => setTimeout(resolve, 200));
     await this.send('touchEnd', []);
   }
 

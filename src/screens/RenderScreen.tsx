@@ -55,5 +55,5 @@ export function RenderScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row', gap: space.sm },
-  action: { flex: 1 },
+  action: { flexGrow: 1 },
 });

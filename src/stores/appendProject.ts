@@ -1,12 +1,13 @@
 import { appendDocument, type AppendOptions } from '@/document/append/append';
 import type { ReadResult, StudioDocument } from '@/document/model';
+import { warmUp } from '@/document/warmUp';
 import { readGlb } from '@/formats/gltf/readGlb';
 import { readUsda } from '@/formats/usd/readUsda';
 import { services } from '@/services/hostServices';
 import type { PickedFile } from '@/services/picker/filePicker';
 import type { Id } from '@/utils/ids';
 import { projectNameOf } from '@/utils/names';
-import type { TaskControl } from '@/utils/task';
+import { controlPart, runInSlices, type TaskControl } from '@/utils/task';
 import { commitOnceSaved, flushSave } from './autosave';
 import { editor } from './editorStore';
 
@@ -30,9 +31,11 @@ export function readAppendSource(
 export async function appendToOpenProject(
   source: StudioDocument,
   options: AppendOptions,
-  control?: TaskControl,
+  control: TaskControl = {},
 ): Promise<Id> {
-  const { doc, groupId } = appendDocument(editor.committed(), source, options);
-  await commitOnceSaved(doc, [groupId], control);
+  const before = editor.committed();
+  const { doc, groupId } = appendDocument(before, source, options);
+  await runInSlices(warmUp(doc), controlPart(control, 0, 0.2));
+  await commitOnceSaved(before, doc, [groupId], controlPart(control, 0.2, 1));
   return groupId;
 }

@@ -46,11 +46,11 @@ export function flushSave(): Promise<void> {
 
 /** For an edit that is all or nothing: it enters the history only once it is on disk. */
 export function commitOnceSaved(
+  before: StudioDocument,
   doc: StudioDocument,
   selectedIds: readonly Id[],
   control?: TaskControl,
 ): Promise<void> {
-  const before = editor.committed();
   return inTurn(async () => {
     await write(doc, control);
     if (editor.committed() !== before) {

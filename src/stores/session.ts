@@ -1,11 +1,12 @@
 import { AppState } from 'react-native';
 import { evaluate } from '@/document/evaluate';
 import type { StudioDocument } from '@/document/model';
+import { warmUp } from '@/document/warmUp';
 import { acquireDevice } from '@/gpu/device';
 import { renderThumbnail } from '@/gpu/viewport/thumbnail';
 import { services } from '@/services/hostServices';
 import type { Id } from '@/utils/ids';
-import type { TaskControl } from '@/utils/task';
+import { controlPart, runInSlices, type TaskControl } from '@/utils/task';
 import { flushSave, keepSaved, saveNow } from './autosave';
 import { editor, useEditor } from './editorStore';
 
@@ -53,17 +54,19 @@ export async function closeProject(): Promise<void> {
 }
 
 /** Gives a sentence for each thing that could not be loaded. */
-export async function openProject(id: Id, control?: TaskControl): Promise<readonly string[]> {
+export async function openProject(id: Id, control: TaskControl = {}): Promise<readonly string[]> {
   await closeProject();
-  const { doc, notices } = await services().projects.load(id, control);
+  const { doc, notices } = await services().projects.load(id, controlPart(control, 0, 0.5));
+  await runInSlices(warmUp(doc), controlPart(control, 0.5, 1));
   begin(doc);
   return notices;
 }
 
 /** Puts a new document into the Library and opens it. */
-export async function startProject(doc: StudioDocument, control?: TaskControl): Promise<void> {
+export async function startProject(doc: StudioDocument, control: TaskControl = {}): Promise<void> {
   await closeProject();
-  await services().projects.save(doc, control);
+  await runInSlices(warmUp(doc), controlPart(control, 0, 0.5));
+  await services().projects.save(doc, controlPart(control, 0.5, 1));
   await saveThumbnail(doc);
   begin(doc);
 }

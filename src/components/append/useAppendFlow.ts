@@ -4,6 +4,7 @@ import type { AppendOptions } from '@/document/append/append';
 import { planAppend, type AppendPlan } from '@/document/append/plan';
 import { evaluate, sceneBounds } from '@/document/evaluate';
 import type { ReadResult } from '@/document/model';
+import { warmUp } from '@/document/warmUp';
 import { type BusyState, useBusyTask } from '@/hooks/useBusyTask';
 import { services } from '@/services/hostServices';
 import type { LibraryEntry } from '@/services/projects/projectStore';
@@ -12,7 +13,7 @@ import { editor, useEditor } from '@/stores/editorStore';
 import { frameBounds } from '@/stores/viewStore';
 import { messageOf } from '@/utils/errors';
 import type { Id } from '@/utils/ids';
-import type { TaskControl } from '@/utils/task';
+import { controlPart, runInSlices, type TaskControl } from '@/utils/task';
 
 export interface AppendChoice extends ReadResult {
   readonly plan: AppendPlan;
@@ -45,8 +46,10 @@ export function useAppendFlow(onDone: () => void): AppendFlow {
   const choose = (read: (control: TaskControl) => Promise<ReadResult | null>): Promise<void> => {
     setError(null);
     const work = async (control: TaskControl): Promise<void> => {
-      const source = await read(control);
-      if (source) setChoice({ ...source, plan: planAppend(editor.committed(), source.doc) });
+      const source = await read(controlPart(control, 0, 0.5));
+      if (!source) return;
+      await runInSlices(warmUp(source.doc), controlPart(control, 0.5, 1));
+      setChoice({ ...source, plan: planAppend(editor.committed(), source.doc) });
     };
     return run('Reading', work, { onError: setError });
   };

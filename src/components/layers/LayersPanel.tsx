@@ -1,5 +1,4 @@
 import Group from 'lucide-react-native/icons/group';
-import ListChecks from 'lucide-react-native/icons/list-checks';
 import Ungroup from 'lucide-react-native/icons/ungroup';
 import { type ComponentRef, type ReactElement, useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -47,12 +46,7 @@ export function LayersPanel({ visibleRows }: { visibleRows: number }): ReactElem
   return (
     <View testID="layers">
       <View style={styles.actions}>
-        <Pill
-          icon={ListChecks}
-          label="Several"
-          selected={several}
-          onPress={() => setSeveral(!several)}
-        />
+        <Pill label="Several" selected={several} onPress={() => setSeveral(!several)} />
         <Pill icon={Group} label="Group" disabled={selected.length === 0} onPress={layers.group} />
         {selected[0]?.kind === 'group' && (
           <Pill icon={Ungroup} label="Ungroup" onPress={layers.ungroup} />
@@ -111,5 +105,5 @@ export function LayersPanel({ visibleRows }: { visibleRows: number }): ReactElem
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xs },
 });

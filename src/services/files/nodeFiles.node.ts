@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { existsSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 import { mkdir, readFile, readdir, rename, rm, writeFile } from 'node:fs/promises';
 import { dirname, resolve } from 'node:path';
 import { pathToFileURL } from 'node:url';
@@ -8,7 +8,11 @@ import type { FileSystem } from './fileSystem';
 export function createNodeFiles(root: string): FileSystem {
   const absolute = (path: string): string => resolve(root, path);
   return {
-    read: async path => new Uint8Array(await readFile(absolute(path))),
+    async read(path) {
+      // In one call and with no copy, which takes a fraction of the time on a large file.
+      const { buffer, byteOffset, length } = readFileSync(absolute(path));
+      return new Uint8Array(buffer, byteOffset, length);
+    },
     async write(path, chunks) {
       await mkdir(dirname(absolute(path)), { recursive: true });
       await writeFile(absolute(path), chunks);
