@@ -19,10 +19,13 @@ interface Props {
 }
 
 export function MaterialFields({ material, onChange, onCommit }: Props): ReactElement {
+  const maps: Partial<Record<string, unknown>> = material.maps;
+  const labelFor = (field: string, label: string): string =>
+    maps[field] ? `${label} × its map` : label;
   return (
     <>
       <ColourPicker
-        label={material.maps.color ? 'Colour (tints the map)' : 'Colour'}
+        label={labelFor('color', 'Colour')}
         value={asVec3(material.baseColor)}
         onChange={colour => onChange({ baseColor: [...colour, material.baseColor[3]] })}
         onCommit={onCommit}
@@ -31,13 +34,14 @@ export function MaterialFields({ material, onChange, onCommit }: Props): ReactEl
         <SliderField
           key={field}
           {...slider}
+          label={labelFor(field, slider.label)}
           value={material[field]}
           onChange={value => onChange({ [field]: value })}
           onCommit={onCommit}
         />
       ))}
       <ColourPicker
-        label="Emission"
+        label={labelFor('emission', 'Emission')}
         value={material.emission}
         onChange={emission => onChange({ emission })}
         onCommit={onCommit}
