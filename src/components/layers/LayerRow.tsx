@@ -12,6 +12,7 @@ import { IconAction } from '@/components/common/IconAction';
 import { Label } from '@/components/common/Label';
 import { nodeIcon } from '@/components/scene/nodeIcon';
 import { commitNode } from '@/components/scene/sceneActions';
+import { useHold } from '@/hooks/useHold';
 import { radius, space, TOUCH_TARGET, usePalette } from '@/theme';
 import type { Drop, LayerEntry } from './layerRows';
 
@@ -38,6 +39,7 @@ export function LayerRow({
   ...on
 }: Props): ReactElement {
   const palette = usePalette();
+  const hold = useHold(on.onMenu);
   const [dragging, setDragging] = useState(false);
   const drag = usePanGesture({
     runOnJS: true,
@@ -71,7 +73,7 @@ export function LayerRow({
         aria-selected={selected}
         accessibilityHint="Hold to rename or delete"
         onPress={on.onSelect}
-        onLongPress={on.onMenu}
+        {...hold}
         style={({ pressed }) => [
           styles.title,
           { paddingLeft: space.md * Math.min(depth, DEEPEST_INDENT) },

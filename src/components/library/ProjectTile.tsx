@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { Image, Pressable, StyleSheet, View } from 'react-native';
 import { IconAction } from '@/components/common/IconAction';
 import { Label } from '@/components/common/Label';
+import { useHold } from '@/hooks/useHold';
 import type { LibraryEntry } from '@/services/projects/projectStore';
 import { radius, space, usePalette } from '@/theme';
 import { STATUS_LOOKS } from './statuses';
@@ -24,6 +25,7 @@ function describeDate(iso: string): string {
 
 export function ProjectTile({ entry, width, onOpen, onMore }: Props): ReactElement {
   const palette = usePalette();
+  const hold = useHold(onMore);
   const { project, thumbnailUri } = entry;
   const { label, tone } = STATUS_LOOKS[project.status];
   const tag = { backgroundColor: `${palette[tone]}21`, borderColor: `${palette[tone]}54` };
@@ -34,7 +36,7 @@ export function ProjectTile({ entry, width, onOpen, onMore }: Props): ReactEleme
         aria-label={`Open ${project.name}`}
         accessibilityHint={`${label}. ${describeDate(project.modifiedAt)}`}
         onPress={onOpen}
-        onLongPress={onMore}
+        {...hold}
         style={({ pressed }) => [
           styles.card,
           {
